@@ -1,0 +1,24 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { type CallableRequest, HttpsError } from 'firebase-functions/https';
+
+export interface Caller {
+  readonly userId: string;
+  /** When the user last presented a credential, in epoch milliseconds with a resolution of one second. */
+  readonly signedInAt: number;
+}
+
+/** An ID token stays valid for an hour after its account is deleted or revoked, and onCall checks neither. */
+export async function authenticateCaller(firestore: Firestore, { auth }: CallableRequest): Promise<Caller> {
+  if (!auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
+
+  const caller = { userId: auth.uid, signedInAt: auth.token.auth_time * 1000 };
+  const [deletionMarker, revocation] = await firestore.getAll(
+    firestore.doc(`deletedUsers/${caller.userId}`),
+    firestore.doc(`sessionRevocations/${caller.userId}`),
+  );
+  if (deletionMarker.exists) throw new HttpsError('unauthenticated', 'The account has been deleted');
+  if (revocation.exists && caller.signedInAt < revocation.get('revokedAt')) {
+    throw new HttpsError('unauthenticated', 'The ID token has an auth_time before revokedAt');
+  }
+  return caller;
+}
