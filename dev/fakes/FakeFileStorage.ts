@@ -1,6 +1,7 @@
 import type { DirectoryEntry, FileStorage } from '@/services/fileStorage';
 
 import { fetchBytes } from './fetchBytes';
+import { listDirectoryEntries } from './listDirectoryEntries';
 
 /** An in-memory document directory for Node. */
 export class FakeFileStorage implements FileStorage {
@@ -24,15 +25,9 @@ export class FakeFileStorage implements FileStorage {
     return bytes.length;
   }
 
-  async listDirectory(path: string): Promise<readonly DirectoryEntry[]> {
-    const entries = new Map<string, DirectoryEntry>();
-    for (const [filePath, content] of this.files) {
-      if (!filePath.startsWith(`${path}/`)) continue;
-      const [name, ...descendantNames] = filePath.slice(path.length + 1).split('/');
-      const isDirectory = descendantNames.length > 0;
-      entries.set(name, { name, isDirectory, sizeBytes: isDirectory ? 0 : Buffer.byteLength(content) });
-    }
-    return [...entries.values()];
+  async listDirectory(directoryPath: string): Promise<readonly DirectoryEntry[]> {
+    const files = [...this.files].map(([path, content]) => ({ path, sizeBytes: Buffer.byteLength(content) }));
+    return listDirectoryEntries(files, directoryPath);
   }
 
   async deleteFile(path: string): Promise<void> {

@@ -1,0 +1,77 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const DARK_BACKGROUND_COLOR = '#0E1620';
+const LIGHT_BACKGROUND_COLOR = '#F6F2E8';
+const ACCENT_COLOR = '#0B7268';
+
+/**
+ * Absolute paths let dev/app.config.js extend this configuration from its own directory.
+ * @param {string} relativePath
+ * @returns {string}
+ */
+function resolvePath(relativePath) {
+  return path.join(__dirname, relativePath);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Wordtide',
+  slug: 'wordtide',
+  scheme: 'wordtide',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolvePath('assets/icon.png'),
+  ios: {
+    bundleIdentifier: 'app.wordtide',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    associatedDomains: process.env.WORDTIDE_PASSKEY_DOMAIN
+      ? [`webcredentials:${process.env.WORDTIDE_PASSKEY_DOMAIN}`]
+      : [],
+  },
+  android: {
+    package: 'app.wordtide',
+    // A restored backup would clone the device id and a stale outbox. A new device restores from the server.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      backgroundColor: DARK_BACKGROUND_COLOR,
+    },
+  },
+  plugins: [
+    resolvePath('plugins/withAndroidStorageLimit.js'),
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+    'expo-video',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Wordtide uses the microphone to translate and reply to what you say.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: ACCENT_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/splash-icon.png'),
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+  ],
+  // These values ship inside the app, so none may be a secret. readBuildSettings validates them at start-up.
+  extra: {
+    WORDTIDE_FIREBASE_API_KEY: process.env.WORDTIDE_FIREBASE_API_KEY,
+    WORDTIDE_FIREBASE_APP_ID: process.env.WORDTIDE_FIREBASE_APP_ID,
+    WORDTIDE_FIREBASE_PROJECT_ID: process.env.WORDTIDE_FIREBASE_PROJECT_ID,
+    WORDTIDE_SUPPORT_EMAIL: process.env.WORDTIDE_SUPPORT_EMAIL,
+    WORDTIDE_HIDE_ACCESS_CODES_ON: process.env.WORDTIDE_HIDE_ACCESS_CODES_ON,
+  },
+};

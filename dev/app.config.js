@@ -1,0 +1,7 @@
+const productionConfig = require('../app.config');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  ...productionConfig,
+  platforms: [...productionConfig.platforms, 'web'],
+};

@@ -1,0 +1,17 @@
+import type { Network } from '@/services/network';
+
+export class FakeNetwork implements Network {
+  isOnline: boolean = true;
+  private readonly listeners = new Set<(isOnline: boolean) => void>();
+
+  subscribe(listener: (isOnline: boolean) => void): () => void {
+    this.listeners.add(listener);
+    listener(this.isOnline);
+    return () => this.listeners.delete(listener);
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    for (const listener of this.listeners) listener(isOnline);
+  }
+}

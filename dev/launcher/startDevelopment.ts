@@ -1,0 +1,46 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { DEFAULT_EMULATOR_PORTS, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+
+import { ARTIFACTS_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './projectPaths';
+import { runCommand } from './runCommand';
+import { runScript } from './runScript';
+import { runWithBackend } from './runWithBackend';
+
+const EXPO_PORT = 8081;
+
+const { values: flags } = parseArgs({
+  options: { phone: { type: 'boolean' }, 'backend-only': { type: 'boolean' } },
+});
+
+function printAddresses(): void {
+  for (const [name, port] of Object.entries(DEFAULT_EMULATOR_PORTS)) {
+    console.log(`  ${name.padEnd(10)} http://${LOOPBACK_HOST}:${port}`);
+  }
+}
+
+async function serveApp(): Promise<void> {
+  console.log(`Browser preview: http://localhost:${EXPO_PORT}`);
+  const hostFlag = flags.phone ? '--lan' : '--localhost';
+  await runCommand('expo', ['start', '--go', hostFlag, '--port', String(EXPO_PORT)], { cwd: DEV_DIRECTORY });
+}
+
+function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
+const backendOptions = {
+  host: flags.phone ? '0.0.0.0' : LOOPBACK_HOST,
+  ports: DEFAULT_EMULATOR_PORTS,
+  logPath: path.join(ARTIFACTS_DIRECTORY, 'dev-emulators.log'),
+  dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data'),
+};
+
+runScript(() =>
+  runWithBackend(backendOptions, async () => {
+    printAddresses();
+    console.log('Backend ready');
+    await (flags['backend-only'] ? waitForever() : serveApp());
+  }),
+);

@@ -1,0 +1,35 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/.artifacts', '<rootDir>/.dev-data'];
+
+const nodeProject = {
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isServer: true } }] },
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/tests/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/tests/(functions|rules|screens)/'],
+    },
+    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/tests/{functions,rules}/**/*.test.ts'] },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+      testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
+      testEnvironment: './tests/support/nativeEnvironment.js',
+      resolver: './tests/support/nativeResolver.js',
+      setupFilesAfterEnv: ['./tests/support/nativeSetup.ts'],
+    })),
+  ],
+};

@@ -1,0 +1,52 @@
+// Usage: runTests.ts [jest | e2e | screenshots] [arguments for that runner]. Without a suite, runs jest and e2e.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { findChromiumPath } from '@/dev/launcher/prerequisites';
+import { ARTIFACTS_DIRECTORY, DEV_DIRECTORY } from '@/dev/launcher/projectPaths';
+import { runCommand } from '@/dev/launcher/runCommand';
+import { runScript } from '@/dev/launcher/runScript';
+import { runWithTemporaryBackend } from '@/dev/launcher/runWithBackend';
+
+const [suite, ...runnerArguments] = process.argv.slice(2);
+
+function runJest(): Promise<void> {
+  return runCommand('jest', runnerArguments);
+}
+
+async function runPlaywright(configPath: string): Promise<void> {
+  const previewDirectory = path.join(ARTIFACTS_DIRECTORY, 'preview');
+  await runCommand('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', previewDirectory], {
+    cwd: DEV_DIRECTORY,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+
+  const server = createServer(sirv(previewDirectory, { single: true })).listen(0, LOOPBACK_HOST);
+  await once(server, 'listening');
+  // "localhost", because an IP address is not a valid relying party id for passkeys.
+  process.env.PREVIEW_URL = `http://localhost:${(server.address() as AddressInfo).port}`;
+  try {
+    await runCommand('playwright', ['test', '--config', configPath, ...runnerArguments]);
+  } finally {
+    server.close();
+  }
+}
+
+async function runSuite(): Promise<void> {
+  if (!suite || suite === 'jest') await runJest();
+  if (!suite || suite === 'e2e') await runPlaywright('tests/e2e/playwright.config.ts');
+  if (suite === 'screenshots') await runPlaywright('tests/screenshots/playwright.config.ts');
+}
+
+runScript(async () => {
+  if (suite && !['jest', 'e2e', 'screenshots'].includes(suite)) {
+    throw new Error(`Expected the suite to be jest, e2e or screenshots, received ${suite}`);
+  }
+  if (suite !== 'jest') process.env.CHROMIUM_PATH = findChromiumPath();
+  await runWithTemporaryBackend(runSuite);
+});

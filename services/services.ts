@@ -1,0 +1,28 @@
+import type { AppSettings } from './appSettings';
+import type { Auth } from './auth';
+import type { Backend } from './backend';
+import type { Clock } from './clock';
+import type { FileStorage } from './fileStorage';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LayoutDirection } from './layoutDirection';
+import type { Network } from './network';
+
+export interface DeviceServices {
+  readonly clock: Clock;
+  /** Returns a random UUID. */
+  readonly createId: () => string;
+  readonly fileStorage: FileStorage;
+  readonly keyValueStorage: KeyValueStorage;
+  readonly layoutDirection: LayoutDirection;
+  readonly network: Network;
+}
+
+export interface RemoteServices {
+  readonly auth: Auth;
+  readonly backend: Backend;
+}
+
+/** Everything outside the app. An entry point builds it and passes it to App. */
+export interface Services extends DeviceServices, RemoteServices {
+  readonly settings: AppSettings;
+}

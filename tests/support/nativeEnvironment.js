@@ -1,0 +1,9 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+// jest-expo replaces fetch with a stub. The tests talk to the emulators, so they keep Node's.
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.nodeFetch = fetch;
+  }
+};

@@ -1,0 +1,13 @@
+const resolveModule = require('@react-native/jest-preset/jest/resolver');
+
+// Selects Firebase's Node builds, except for Auth, and the JavaScript build of react-native-worklets.
+module.exports = (request, options) => {
+  if (/^(firebase\/|@firebase\/(?!auth$))/.test(request)) {
+    return resolveModule(request, { ...options, conditions: ['node', 'require', 'default'] });
+  }
+  if (`${options.basedir}/${request}`.includes('react-native-worklets')) {
+    const extensions = options.extensions?.filter((extension) => !extension.includes('native'));
+    return resolveModule(request, { ...options, extensions });
+  }
+  return resolveModule(request, options);
+};
