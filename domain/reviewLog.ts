@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { idSchema } from './ids';
+import { localDateSchema, MINUTE_MS, timestampSchema } from './localDate';
+import { gradeSchema, scheduleSchema } from './scheduler';
+
+/** A longer time on one card means that the user was away, so the device records this much instead. */
+export const MAX_ELAPSED_MS = 2 * MINUTE_MS;
+
+export const reviewLogSchema = z.object({
+  id: idSchema,
+  /** The card's id. */
+  reviewItemId: idSchema,
+  courseId: idSchema,
+  grade: gradeSchema,
+  reviewedAt: timestampSchema,
+  /** `reviewedAt`, raised above the item's `orderStamp` if another device's clock was ahead. */
+  orderStamp: timestampSchema,
+  localDate: localDateSchema,
+  elapsedMs: z.number().min(0),
+  previousSchedule: scheduleSchema.nullable(),
+});
+
+export type ReviewLog = Readonly<z.infer<typeof reviewLogSchema>>;

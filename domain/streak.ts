@@ -1,0 +1,14 @@
+import { addDays, type LocalDate } from './localDate';
+
+/** The number of consecutive dates with a review. A streak that reached yesterday lasts until today ends. */
+export function getStreakLength(activeDates: ReadonlySet<LocalDate>, today: LocalDate): number {
+  // After travel to the west, the latest review can carry tomorrow's date.
+  const latestDate = [addDays(today, 1), today, addDays(today, -1)].find((date) => activeDates.has(date));
+  if (latestDate === undefined) return 0;
+
+  let length = 0;
+  for (let date = latestDate; activeDates.has(date) || date === today; date = addDays(date, -1)) {
+    if (activeDates.has(date)) length++;
+  }
+  return length;
+}
