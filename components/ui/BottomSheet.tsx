@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { DURATION_MS } from '@/constants/motion';
+import { useI18n } from '@/contexts/I18nContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+import { AnimatedView } from './AnimatedView';
+import { AppModal, MODAL_EXIT_DURATION_MS, type AppModalProps } from './AppModal';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Scrim } from './Scrim';
+
+type BottomSheetProps = AppModalProps & {
+  title: string;
+  footer?: ReactNode;
+  /** When false the sheet takes its full height and `children` must scroll by itself. */
+  isScrollable?: boolean;
+};
+
+export function BottomSheet({
+  title,
+  footer,
+  isScrollable = true,
+  children,
+  ...modalProps
+}: BottomSheetProps): ReactElement {
+  const { isVisible, onClose } = modalProps;
+  const { t } = useI18n();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <AppModal {...modalProps}>
+      <KeyboardAvoidingView
+        aria-hidden={!isVisible}
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
+        style={[styles.overlay, !isVisible && styles.closing, { paddingTop: insets.top + SPACING.xxl }]}
+      >
+        <Scrim isVisible={isVisible} onPress={onClose} />
+        <AnimatedView
+          animation={isVisible ? 'slideIn' : 'slideOut'}
+          durationMs={isVisible ? DURATION_MS.normal : MODAL_EXIT_DURATION_MS}
+          style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <AppText accessibilityRole="header" variant="subheading" numberOfLines={2} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              color="textMuted"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, styles.scrollContent]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.fill]}>{children}</View>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </AnimatedView>
+      </KeyboardAvoidingView>
+    </AppModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
+  fill: { flex: 1 },
+  sheet: {
+    ...CONTENT_COLUMN,
+    flexShrink: 1,
+    borderTopStartRadius: RADIUS.xl,
+    borderTopEndRadius: RADIUS.xl,
+    backgroundColor: colors.sheet,
+    boxShadow: shadows.medium,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  closeButton: { backgroundColor: colors.surface },
+  body: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  scrollContent: { paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
+}));

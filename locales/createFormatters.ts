@@ -1,0 +1,90 @@
+import { getPrimaryLanguage, isStudyLanguage, type UiLanguage } from '@/domain/languages';
+
+import type { Translate } from './createTranslate';
+import { LANGUAGE_NAME_LOADERS } from './languageNames';
+
+const DATE_STYLES = {
+  short: { month: 'short', day: 'numeric' },
+  medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  long: { year: 'numeric', month: 'long', day: 'numeric' },
+  month: { month: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const DAYS_PER_MONTH = 30.44;
+const DAYS_PER_YEAR = 365;
+const MAX_INTERVAL_SHOWN_IN_DAYS = 59;
+
+export type Formatters = {
+  formatNumber: (value: number) => string;
+  /** `ratio` is in the range 0 to 1. */
+  formatPercent: (ratio: number) => string;
+  /** `date` is epoch milliseconds or a `YYYY-MM-DD` local date. */
+  formatDate: (date: number | string, style?: keyof typeof DATE_STYLES) => string;
+  formatTime: (timestamp: number, timeZone?: string) => string;
+  formatTimeOfDay: (hour: number, minute: number) => string;
+  /** `day` is a weekday index (0 is Sunday) or a `YYYY-MM-DD` local date. */
+  formatWeekday: (day: number | string, width?: 'narrow' | 'short' | 'long') => string;
+  formatByteSize: (sizeBytes: number) => string;
+  formatInterval: (intervalDays: number) => string;
+  /** Returns `languageTag` itself for a language that is not in STUDY_LANGUAGES. */
+  getLanguageName: (languageTag: string) => string;
+};
+
+function roundToTenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function createFormatters(locale: UiLanguage, t: Translate): Formatters {
+  const numberFormat = new Intl.NumberFormat(locale);
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  // Constructing a DateTimeFormat costs far more than using one.
+  const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+  function formatTimestamp(timestamp: number, options: Intl.DateTimeFormatOptions): string {
+    const cacheKey = JSON.stringify(options);
+    const dateFormat = dateFormatCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+    dateFormatCache.set(cacheKey, dateFormat);
+    return dateFormat.format(timestamp);
+  }
+
+  function formatLocalDate(localDate: string, options: Intl.DateTimeFormatOptions): string {
+    return formatTimestamp(Date.parse(localDate), { ...options, timeZone: 'UTC' });
+  }
+
+  function formatTime(timestamp: number, timeZone?: string): string {
+    return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit', timeZone });
+  }
+
+  return {
+    formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (ratio) => percentFormat.format(ratio),
+    formatDate: (date, style = 'medium') =>
+      typeof date === 'string'
+        ? formatLocalDate(date, DATE_STYLES[style])
+        : formatTimestamp(date, DATE_STYLES[style]),
+    formatTime,
+    formatTimeOfDay: (hour, minute) => formatTime(Date.UTC(2023, 0, 1, hour, minute), 'UTC'),
+    // 2023-01-01 is a Sunday.
+    formatWeekday: (day, width = 'long') =>
+      formatLocalDate(typeof day === 'string' ? day : `2023-01-0${day + 1}`, { weekday: width }),
+    formatByteSize: (sizeBytes) => {
+      const kilobytes = Math.ceil(sizeBytes / 1e3);
+      if (kilobytes < 1000) return t('common.byteSize.kilobytes', { size: kilobytes });
+      const megabytes = roundToTenths(sizeBytes / 1e6);
+      if (megabytes < 1000) return t('common.byteSize.megabytes', { size: megabytes });
+      return t('common.byteSize.gigabytes', { size: roundToTenths(sizeBytes / 1e9) });
+    },
+    formatInterval: (intervalDays) => {
+      if (intervalDays <= MAX_INTERVAL_SHOWN_IN_DAYS)
+        return t('common.interval.days', { count: intervalDays });
+      if (intervalDays < DAYS_PER_YEAR) {
+        return t('common.interval.months', { count: Math.round(intervalDays / DAYS_PER_MONTH) });
+      }
+      return t('common.interval.years', { count: roundToTenths(intervalDays / DAYS_PER_YEAR) });
+    },
+    getLanguageName: (languageTag) => {
+      const language = getPrimaryLanguage(languageTag);
+      return isStudyLanguage(language) ? LANGUAGE_NAME_LOADERS[locale]()[language] : languageTag;
+    },
+  };
+}
