@@ -30,9 +30,9 @@ export function createLogoSvg({ background, markScale = 1, isMonochrome = false 
     </defs>
     <g clip-path="url(#outline)">${background === 'none' ? '' : BACKGROUND_SVG}</g>
     <g transform="translate(${markOffset} ${markOffset}) scale(${markScale})">
-      <path d="M208 410C292 410 282 656 372 656S432 468 512 468S562 656 652 656S732 410 816 410"
+      <path d="M214 330C270 490 292 656 372 656C446 656 444 432 512 432S578 656 652 656C714 656 738 560 768 464"
         fill="none" stroke="${waveColor}" stroke-width="88" stroke-linecap="round"/>
-      <circle cx="512" cy="296" r="64" fill="${moonColor}"/>
+      <circle cx="810" cy="332" r="56" fill="${moonColor}"/>
     </g>
   </svg>`;
 }
