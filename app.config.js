@@ -2,9 +2,10 @@ const path = require('node:path');
 
 const { version } = require('./package.json');
 
-const DARK_BACKGROUND_COLOR = '#0E1620';
-const LIGHT_BACKGROUND_COLOR = '#F6F2E8';
-const ACCENT_COLOR = '#0B7268';
+const DARK_BACKGROUND_COLOR = '#0B131C';
+const LIGHT_BACKGROUND_COLOR = '#F2EBDB';
+const ICON_BACKGROUND_COLOR = '#0C5C62';
+const ACCENT_COLOR = '#066A66';
 
 /**
  * Absolute paths let dev/app.config.js extend this configuration from its own directory.
@@ -39,7 +40,7 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
-      backgroundColor: DARK_BACKGROUND_COLOR,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
   },
   plugins: [

@@ -2,13 +2,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 
 import sirv from 'sirv';
 
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { findChromiumPath } from '@/dev/launcher/prerequisites';
-import { ARTIFACTS_DIRECTORY, DEV_DIRECTORY } from '@/dev/launcher/projectPaths';
+import { DEV_DIRECTORY, PREVIEW_DIRECTORY } from '@/dev/launcher/projectPaths';
 import { runCommand } from '@/dev/launcher/runCommand';
 import { runScript } from '@/dev/launcher/runScript';
 import { runWithTemporaryBackend } from '@/dev/launcher/runWithBackend';
@@ -20,13 +19,16 @@ function runJest(): Promise<void> {
 }
 
 async function runPlaywright(configPath: string): Promise<void> {
-  const previewDirectory = path.join(ARTIFACTS_DIRECTORY, 'preview');
-  await runCommand('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', previewDirectory], {
-    cwd: DEV_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await runCommand(
+    'expo',
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
+    {
+      cwd: DEV_DIRECTORY,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 
-  const server = createServer(sirv(previewDirectory, { single: true })).listen(0, LOOPBACK_HOST);
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
   // "localhost", because an IP address is not a valid relying party id for passkeys.
   process.env.PREVIEW_URL = `http://localhost:${(server.address() as AddressInfo).port}`;

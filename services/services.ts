@@ -9,8 +9,7 @@ import type { Network } from './network';
 
 export interface DeviceServices {
   readonly clock: Clock;
-  /** Returns a random UUID. */
-  readonly createId: () => string;
+  readonly createUuid: () => string;
   readonly fileStorage: FileStorage;
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;

@@ -11,7 +11,7 @@ import { systemClock } from './systemClock';
 export function createDeviceServices(): DeviceServices {
   return {
     clock: systemClock,
-    createId: randomUUID,
+    createUuid: randomUUID,
     fileStorage: expoFileStorage,
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
