@@ -1,0 +1,74 @@
+import type { RandomAccessSource } from '@/services/documentPicker';
+import type { Sqlite } from '@/services/sqlite';
+
+import { readAnkiPackage } from './anki/readAnkiPackage';
+import { isZipArchive } from './anki/zipDirectory';
+import { ImportError } from './ImportError';
+import { assertImportLimit } from './importLimits';
+import type { ImportPreview } from './importPreview';
+import type { ImportTask } from './ImportTask';
+import { convertTable } from './text/convertTable';
+import { proposeColumnRoles } from './text/proposeColumnRoles';
+import { readTextTable } from './text/readTextTable';
+import type { ColumnRole, TextOptions, TextTable } from './text/textTable';
+
+/** Keeps what is needed to build the preview again with the user's separators or column roles. */
+export interface TextSource {
+  readonly format: 'text';
+  readonly text: string;
+  readonly options: TextOptions;
+  readonly table: TextTable;
+  readonly columnRoles: readonly ColumnRole[];
+  readonly preview: ImportPreview;
+}
+
+export type ImportSource = TextSource | { readonly format: 'package'; readonly preview: ImportPreview };
+
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new ImportError('invalid_encoding', 'The file is not UTF-8 text. Save it as "CSV UTF-8".', {
+      cause: error,
+    });
+  }
+}
+
+function assertHasRows({ cards, skippedRows }: ImportPreview): void {
+  if (cards.length + skippedRows.length === 0)
+    throw new ImportError('no_cards', 'The file contains no cards.');
+}
+
+export async function readImportText(
+  text: string,
+  options: TextOptions,
+  task: ImportTask,
+): Promise<TextSource> {
+  const table = await readTextTable(text, options, task);
+  const columnRoles = proposeColumnRoles(table);
+  return {
+    format: 'text',
+    text,
+    options,
+    table,
+    columnRoles,
+    preview: await convertTable(table, columnRoles, task),
+  };
+}
+
+/** Detects the format from the content, because pickers and mail apps often change a file's extension. */
+export async function readImportFile(
+  file: RandomAccessSource,
+  sqlite: Sqlite,
+  task: ImportTask,
+): Promise<ImportSource> {
+  let source: ImportSource;
+  if (await isZipArchive(file)) {
+    source = { format: 'package', preview: await readAnkiPackage(file, sqlite, task) };
+  } else {
+    assertImportLimit('text_too_large', file.sizeBytes);
+    source = await readImportText(decodeUtf8(await file.readRange(0, file.sizeBytes)), {}, task);
+  }
+  assertHasRows(source.preview);
+  return source;
+}
