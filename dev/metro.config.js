@@ -2,4 +2,8 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+// The browser preview reads Anki packages with sql.js.
+config.resolver.assetExts.push('wasm');
+
+module.exports = { ...config, watchFolders: [path.dirname(__dirname)] };

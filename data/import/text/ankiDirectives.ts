@@ -1,4 +1,4 @@
-import type { TextRecord } from './parseRecords';
+import type { TextRecord } from './textRecord';
 
 /** The `#key:value` lines at the start of an Anki text export. Column indexes are 0-based. */
 export interface AnkiDirectives {
@@ -22,7 +22,7 @@ export function parseAnkiDirectives(comments: readonly TextRecord[]): AnkiDirect
     const [key, ...values] = cells[0].slice(1).split(':');
     // With `#separator:colon` the value is already in the next cell.
     valuesByKey.set(
-      key.trim().toLowerCase(),
+      key.toLowerCase(),
       [...values, ...cells.slice(1)].map((value) => value.trim()),
     );
   }

@@ -7,7 +7,7 @@ import { type CardCandidate, PreviewBuilder } from '../PreviewBuilder';
 import { createAnkiSourceKey, TextSourceKeyFactory } from '../sourceKeys';
 import { BASIC_NOTE_TYPE_NAME } from './ankiDirectives';
 import { convertCell } from './convertCell';
-import { countFilledCells, type TextRecord } from './parseRecords';
+import { countFilledCells, type TextRecord } from './textRecord';
 import type { ColumnRole, TextTable } from './textTable';
 
 interface CardSides {

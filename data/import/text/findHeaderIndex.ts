@@ -1,5 +1,11 @@
 import { matchColumnName } from './columnNames';
-import { countFilledCells, MAX_PREAMBLE_ROW_COUNT, type TextRecord } from './parseRecords';
+import {
+  countFilledCells,
+  hasSeveralCells,
+  isAfterGap,
+  MAX_PREAMBLE_ROW_COUNT,
+  type TextRecord,
+} from './textRecord';
 import { MAX_COLUMN_COUNT } from './textTable';
 
 /** Returns the number of known column names, or 0 if the cells could be a card such as `word, Wort`. */
@@ -15,7 +21,7 @@ function canStartTable(records: readonly TextRecord[], index: number): boolean {
   const filledCellCount = countFilledCells(records[index].cells);
   return (
     records.slice(0, index).every(({ cells }) => countFilledCells(cells) < filledCellCount) ||
-    records[index].rowNumber > records[index - 1].rowNumber + 1
+    isAfterGap(records, index)
   );
 }
 
@@ -27,5 +33,5 @@ export function findHeaderIndex(records: readonly TextRecord[], hasHeader: boole
     .map(({ cells }, index) => (canStartTable(records, index) ? scoreHeader(cells) : 0));
   const bestScore = Math.max(0, ...scores);
   if (bestScore > 0) return scores.indexOf(bestScore);
-  return hasHeader ? records.findIndex(({ cells }) => countFilledCells(cells) > 1) : -1;
+  return hasHeader ? records.findIndex(hasSeveralCells) : -1;
 }

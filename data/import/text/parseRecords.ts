@@ -4,12 +4,7 @@ import { ImportError } from '../ImportError';
 import { assertImportLimit } from '../importLimits';
 import type { ImportTask } from '../ImportTask';
 import type { Separators } from './detectSeparators';
-
-export interface TextRecord {
-  /** 1-based, counting blank and comment records, as a spreadsheet numbers its rows. */
-  readonly rowNumber: number;
-  readonly cells: readonly string[];
-}
+import { countFilledCells, MAX_PREAMBLE_ROW_COUNT, type TextRecord } from './textRecord';
 
 export interface ParsedRecords {
   readonly records: TextRecord[];
@@ -18,20 +13,16 @@ export interface ParsedRecords {
 }
 
 const WINDOW_LENGTH = 32 * 1024;
-/** The most rows that a title and a header can occupy. */
-export const MAX_PREAMBLE_ROW_COUNT = 10;
 /** A Markdown code fence, the rule under a Markdown table's header, or Excel's separator line. */
 const MARKER_LINE_PATTERN = /^(```\w*|\|[ :|]*---[ :|-]*|"?sep=.?"?)\n?$/i;
-const DIRECTIVE_PATTERN = /^#columns:/i;
-
-export function countFilledCells(cells: readonly string[]): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
-}
+const COLUMNS_DIRECTIVE_PATTERN = /^#columns:/i;
 
 /** A card's front may start with `#` too, but then the row has a back and does not read as a sentence. */
 function isComment(cells: readonly string[], rawText: string): boolean {
   if (!cells[0].startsWith('#')) return false;
-  return countFilledCells(cells) === 1 || DIRECTIVE_PATTERN.test(rawText) || /^#+ [^\t]*$/.test(rawText);
+  return (
+    countFilledCells(cells) === 1 || COLUMNS_DIRECTIVE_PATTERN.test(rawText) || /^#+ [^\t]*$/.test(rawText)
+  );
 }
 
 function addRecord(result: ParsedRecords, record: TextRecord, rawText: string): void {

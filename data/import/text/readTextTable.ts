@@ -1,3 +1,4 @@
+import { listClozeNumbers } from '../cloze';
 import { ImportError } from '../ImportError';
 import { assertImportLimit } from '../importLimits';
 import type { ImportTask } from '../ImportTask';
@@ -5,7 +6,8 @@ import { parseAnkiDirectives } from './ankiDirectives';
 import { convertCell } from './convertCell';
 import { detectSeparators } from './detectSeparators';
 import { findHeaderIndex } from './findHeaderIndex';
-import { countFilledCells, parseRecords, type TextRecord } from './parseRecords';
+import { parseRecords } from './parseRecords';
+import { hasSeveralCells, isAfterGap, MAX_PREAMBLE_ROW_COUNT, type TextRecord } from './textRecord';
 import { MAX_COLUMN_COUNT, type TableColumn, type TextOptions, type TextTable } from './textTable';
 
 const SAMPLE_ROW_COUNT = 50;
@@ -13,8 +15,16 @@ const SAMPLE_VALUE_LENGTH = 1000;
 
 function getSampleRows(rows: readonly TextRecord[]): TextRecord[] {
   const firstRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const completeRows = firstRows.filter(({ cells }) => countFilledCells(cells) > 1);
+  const completeRows = firstRows.filter(hasSeveralCells);
   return completeRows.length > 0 ? completeRows : firstRows;
+}
+
+/** Without a header, leading one-cell rows are a title only if a blank or comment row sets them apart. */
+function countTitleRows(records: readonly TextRecord[]): number {
+  const firstCardIndex = records
+    .slice(0, MAX_PREAMBLE_ROW_COUNT)
+    .findIndex((record) => hasSeveralCells(record) || listClozeNumbers(record.cells[0]).length > 0);
+  return firstCardIndex > 0 && isAfterGap(records, firstCardIndex) ? firstCardIndex : 0;
 }
 
 /** Detects a list such as `casa,house, home`, in which only the first separator of a row ends a cell. */
@@ -64,14 +74,12 @@ export async function readTextTable(
   const { records, comments } = await parseRecords(text, separators, task);
   if (records.length === 0) throw new ImportError('no_cards', 'The text contains no rows.');
 
-  const directives = parseAnkiDirectives(
-    comments.filter(({ rowNumber }) => rowNumber < records[0].rowNumber),
-  );
+  const directives = parseAnkiDirectives(comments);
   const headerIndex = directives.columnNames ? -1 : findHeaderIndex(records, options.hasHeader);
   const hasHeader = headerIndex >= 0;
   const columnNames = hasHeader ? records[headerIndex].cells : directives.columnNames;
 
-  const dataRecords = records.slice(headerIndex + 1);
+  const dataRecords = records.slice(hasHeader ? headerIndex + 1 : countTitleRows(records));
   const { columnSeparator } = separators;
   const hasTwoColumns = columnNames
     ? columnNames.length === 2
@@ -86,9 +94,7 @@ export async function readTextTable(
     hasHeader,
     columns: describeColumns(rows, columnNames, directives.isHtml),
     rows,
-    preambleRows: records
-      .slice(0, Math.max(0, headerIndex))
-      .filter(({ cells }) => countFilledCells(cells) > 1),
-    expectedCellCount: columnNames?.length,
+    preambleRows: records.slice(0, Math.max(0, headerIndex)).filter(hasSeveralCells),
+    expectedCellCount: hasHeader ? columnNames?.length : undefined,
   };
 }

@@ -1,6 +1,6 @@
 import type { AnkiDirectives } from './ankiDirectives';
 import type { Separators } from './detectSeparators';
-import type { TextRecord } from './parseRecords';
+import type { TextRecord } from './textRecord';
 
 /** A `reading` is a pronunciation, such as pinyin or kana. It becomes the first line of the card's note. */
 export const COLUMN_ROLES = ['front', 'back', 'example', 'reading', 'note', 'ignored'] as const;
