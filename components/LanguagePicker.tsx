@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,6 +17,8 @@ export type LanguagePickerProps<Language extends StudyLanguage> = {
   languages?: readonly Language[];
   /** Listed first, in this order. Defaults to the initial `value`. */
   pinnedLanguages?: readonly string[];
+  /** Shown above the search field, except during a search, when the results need the space. */
+  heading?: ReactNode;
 };
 
 export function LanguagePicker<Language extends StudyLanguage = StudyLanguage>({
@@ -24,6 +26,7 @@ export function LanguagePicker<Language extends StudyLanguage = StudyLanguage>({
   onChange,
   languages = STUDY_LANGUAGES as readonly StudyLanguage[] as readonly Language[],
   pinnedLanguages,
+  heading,
 }: LanguagePickerProps<Language>): ReactElement {
   const { t, locale } = useI18n();
   const [query, setQuery] = useState('');
@@ -35,39 +38,46 @@ export function LanguagePicker<Language extends StudyLanguage = StudyLanguage>({
   );
 
   return (
-    <View style={styles.picker}>
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('common.languagePicker.search')} />
-      <FlashList
-        data={options}
-        extraData={value}
-        keyExtractor={(option) => option.language}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-        renderItem={({ item: { language, name, endonym } }) => (
-          <OptionCard
-            title={name}
-            description={endonym === name ? undefined : endonym}
-            descriptionLang={language}
-            accessibilityLabel={name}
-            isSelected={language === value}
-            onPress={() => onChange(language)}
-            style={styles.option}
+    <FlashList
+      data={options}
+      extraData={value}
+      keyExtractor={(option) => option.language}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      renderItem={({ item: { language, name, endonym } }) => (
+        <OptionCard
+          title={name}
+          description={endonym === name ? undefined : endonym}
+          descriptionLang={language}
+          accessibilityLabel={name}
+          isSelected={language === value}
+          onPress={() => onChange(language)}
+          style={styles.option}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {query === '' && heading}
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('common.languagePicker.search')}
           />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="language"
-            title={t('common.languagePicker.emptyTitle')}
-            message={t('common.languagePicker.emptyMessage')}
-          />
-        }
-      />
-    </View>
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="language"
+          title={t('common.languagePicker.emptyTitle')}
+          message={t('common.languagePicker.emptyMessage')}
+        />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1, gap: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   option: { minHeight: 62, marginBottom: SPACING.sm, paddingVertical: SPACING.sm },
 });

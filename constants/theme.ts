@@ -117,3 +117,6 @@ export const LIGHT_THEME: Theme = {
 };
 
 export const DISABLED_STYLE = { opacity: 0.45 } as const;
+
+/** A background for the dark theme's text colours, used in both themes. */
+export const BRAND_GRADIENT: Gradient = ['#0F2F44', '#074C4D'];

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SyncStatusRow } from '@/components/SyncStatusRow';
+import { Entrance } from '@/components/ui/Entrance';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useI18n } from '@/contexts/I18nContext';
+import { useProfile } from '@/hooks/useProfile';
+import { isStorageErrorCode } from '@/hooks/useStorageErrorNotice';
+import { useUserData } from '@/hooks/useUserData';
+
+import { CoursesInProgress } from './CoursesInProgress';
+import { HomeEmptyState } from './HomeEmptyState';
+import { ReviewCard } from './ReviewCard';
+import { StreakCard } from './StreakCard';
+
+export function HomeScreen(): ReactElement {
+  const { t, getLanguageName } = useI18n();
+  const navigation = useNavigation();
+  const { targetLang } = useProfile();
+  const hasCourses = useUserData((state) => state.courses.length > 0);
+  const isSyncStatusUrgent = useUserData(
+    ({ syncStatus }) =>
+      isStorageErrorCode(syncStatus.errorCode) ||
+      syncStatus.restoreProgress !== null ||
+      syncStatus.rejectedCount > 0,
+  );
+
+  return (
+    <Screen
+      testID="home-screen"
+      title={t('home.title')}
+      subtitle={t('home.learning', { language: getLanguageName(targetLang) })}
+      actions={
+        <IconButton
+          icon="person"
+          variant="tinted"
+          accessibilityLabel={t('home.profile')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      {isSyncStatusUrgent && <SyncStatusRow />}
+      {hasCourses ? (
+        <>
+          <Entrance>
+            <ReviewCard />
+          </Entrance>
+          <Entrance index={1}>
+            <StreakCard />
+          </Entrance>
+          <Entrance index={2}>
+            <CoursesInProgress />
+          </Entrance>
+        </>
+      ) : (
+        <HomeEmptyState />
+      )}
+      {!isSyncStatusUrgent && <SyncStatusRow />}
+    </Screen>
+  );
+}

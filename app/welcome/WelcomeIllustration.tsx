@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/AppText';
+import { Entrance } from '@/components/ui/Entrance';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useI18n } from '@/contexts/I18nContext';
+import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+
+const WIDTH = 288;
+
+const GREETING_CARDS = [
+  { text: 'Bonjour', lang: 'fr', tone: 'info', translateX: -56, translateY: 10, rotate: '-9deg' },
+  { text: 'Ciao', lang: 'it', tone: 'warning', translateX: 72, translateY: 62, rotate: '8deg' },
+  { text: 'Hola', lang: 'es', tone: 'accent', translateX: -34, translateY: 134, rotate: '-3deg' },
+] as const;
+
+/** One arc for each interval between reviews, which grow as a word is remembered. */
+const INTERVAL_PATH = 'M8 52Q22 28 36 52Q63 12 90 52Q130 -4 170 52Q225 -24 280 52';
+const REVIEW_POSITIONS = [8, 36, 90, 170, 280];
+
+export function WelcomeIllustration(): ReactElement {
+  const { colors, tones } = useTheme();
+  const { getLanguageName } = useI18n();
+  const styles = useStyles();
+
+  return (
+    <View aria-hidden style={styles.illustration}>
+      {GREETING_CARDS.map(({ text, lang, tone, translateX, translateY, rotate }, index) => (
+        <Entrance key={lang} index={index} style={styles.cardAnchor}>
+          <View
+            style={[
+              styles.card,
+              {
+                backgroundColor: tones[tone].background,
+                transform: [{ translateX }, { translateY }, { rotate }],
+              },
+            ]}
+          >
+            <AppText variant="label" color={tone} allowFontScaling={false}>
+              {getLanguageName(lang)}
+            </AppText>
+            <AppText variant="title" lang={lang} allowFontScaling={false}>
+              {text}
+            </AppText>
+          </View>
+        </Entrance>
+      ))}
+      <Entrance index={GREETING_CARDS.length}>
+        <Svg width={WIDTH} height={60}>
+          <Path
+            d={INTERVAL_PATH}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+            strokeDasharray="1 6"
+            strokeLinecap="round"
+          />
+          {REVIEW_POSITIONS.map((position) => (
+            <Circle key={position} cx={position} cy={52} r={5} fill={colors.accent} />
+          ))}
+        </Svg>
+      </Entrance>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  illustration: { width: WIDTH, height: 308, alignItems: 'center', justifyContent: 'flex-end' },
+  cardAnchor: { position: 'absolute', top: 0 },
+  card: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 156,
+    height: 104,
+    gap: SPACING.xs,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadows.medium,
+  },
+}));
