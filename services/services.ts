@@ -2,10 +2,14 @@ import type { AppSettings } from './appSettings';
 import type { Auth } from './auth';
 import type { Backend } from './backend';
 import type { Clock } from './clock';
+import type { DocumentPicker } from './documentPicker';
 import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
+import type { Sharing } from './sharing';
+import type { Sqlite } from './sqlite';
+import type { UserDocuments } from './userDocuments';
 
 export interface DeviceServices {
   readonly clock: Clock;
@@ -14,11 +18,15 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
+  readonly documentPicker: DocumentPicker;
+  readonly sharing: Sharing;
+  readonly sqlite: Sqlite;
 }
 
 export interface RemoteServices {
   readonly auth: Auth;
   readonly backend: Backend;
+  readonly userDocuments: UserDocuments;
 }
 
 /** Everything outside the app. An entry point builds it and passes it to App. */

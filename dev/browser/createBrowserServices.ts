@@ -6,9 +6,12 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createRemoteServices } from '@/services/firebase/createRemoteServices';
 import type { DeviceServices, RemoteServices } from '@/services/services';
 
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStorage } from './browserFileStorage';
 import { createBrowserLayoutDirection } from './browserLayoutDirection';
 import { browserNetwork } from './browserNetwork';
+import { browserSharing } from './browserSharing';
+import { browserSqlite } from './browserSqlite';
 
 declare global {
   interface Window {
@@ -30,5 +33,8 @@ export function createBrowserServices(): DeviceServices & RemoteServices {
     fileStorage: browserFileStorage,
     layoutDirection: createBrowserLayoutDirection(),
     network: browserNetwork,
+    documentPicker: browserDocumentPicker,
+    sharing: browserSharing,
+    sqlite: browserSqlite,
   };
 }

@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '@/services/services';
 
+import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { deviceSharing } from './deviceSharing';
+import { deviceSqlite } from './deviceSqlite';
 import { expoFileStorage } from './expoFileStorage';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
 import { netInfoNetwork } from './netInfoNetwork';
@@ -16,5 +19,8 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
+    documentPicker: deviceDocumentPicker,
+    sharing: deviceSharing,
+    sqlite: deviceSqlite,
   };
 }

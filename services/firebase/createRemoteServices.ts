@@ -3,10 +3,12 @@ import type { RemoteServices } from '@/services/services';
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebaseBackend } from './firebaseBackend';
 import type { FirebaseClient } from './firebaseClient';
+import { createFirebaseUserDocuments } from './firebaseUserDocuments';
 
 export function createRemoteServices(client: FirebaseClient): RemoteServices {
   return {
     auth: createFirebaseAuth(client),
     backend: createFirebaseBackend(client),
+    userDocuments: createFirebaseUserDocuments(client),
   };
 }

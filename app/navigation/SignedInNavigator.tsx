@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
+import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
+import { useUserData } from '@/hooks/useUserData';
+
+import { renderScreenLayout } from './ScreenErrorBoundary';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  const hasProfile = useUserData((state) => state.profile !== null);
+  const isOnboarded = useUserData((state) => Boolean(state.profile?.onboardedAt));
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+      {!hasProfile && <Stack.Screen name="Restore" component={RestoreScreen} />}
+      {hasProfile && !isOnboarded && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {isOnboarded && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

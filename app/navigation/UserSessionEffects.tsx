@@ -1,0 +1,14 @@
+import { useUserStores } from '@/contexts/StoresContext';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+
+/** Runs, for as long as a user is signed in, the effects that belong to no single screen. */
+export function UserSessionEffects(): null {
+  const { database, userDataStore } = useUserStores();
+
+  useAppStateChange((status) => {
+    if (status === 'active') userDataStore.getState().refreshOverview();
+    if (status === 'active' || status === 'background') void database.sync();
+  });
+
+  return null;
+}

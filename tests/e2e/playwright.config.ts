@@ -1,0 +1,1 @@
+export { basePlaywrightConfig as default } from '../support/browser/playwrightConfig';
