@@ -1,4 +1,5 @@
 import type { AppSettings } from './appSettings';
+import type { AudioPlayer } from './audioPlayer';
 import type { Auth } from './auth';
 import type { Backend } from './backend';
 import type { Clock } from './clock';
@@ -9,6 +10,7 @@ import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { TextToSpeech } from './textToSpeech';
 import type { UserDocuments } from './userDocuments';
 
 export interface DeviceServices {
@@ -18,6 +20,8 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
+  readonly audioPlayer: AudioPlayer;
+  readonly textToSpeech: TextToSpeech;
   readonly documentPicker: DocumentPicker;
   readonly sharing: Sharing;
   readonly sqlite: Sqlite;

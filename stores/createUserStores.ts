@@ -1,11 +1,13 @@
 import type { UserDatabase } from '@/data/userDatabase';
 
+import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createUserDataStore, type UserDataStore } from './userDataStore';
 import type { UserStoreDependencies } from './userStoreDependencies';
 
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly playbackStore: PlaybackStore;
 }
 
 export function createUserStores(baseDependencies: Omit<UserStoreDependencies, 'userDataStore'>): UserStores {
@@ -15,5 +17,6 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    playbackStore: createPlaybackStore(dependencies),
   };
 }

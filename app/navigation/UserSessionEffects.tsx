@@ -3,11 +3,17 @@ import { useAppStateChange } from '@/hooks/useAppStateChange';
 
 /** Runs, for as long as a user is signed in, the effects that belong to no single screen. */
 export function UserSessionEffects(): null {
-  const { database, userDataStore } = useUserStores();
+  const { database, playbackStore, userDataStore } = useUserStores();
 
   useAppStateChange((status) => {
-    if (status === 'active') userDataStore.getState().refreshOverview();
-    if (status === 'active' || status === 'background') void database.sync();
+    if (status === 'active') {
+      userDataStore.getState().refreshOverview();
+      void playbackStore.getState().refreshVoices();
+      void database.sync();
+    } else if (status === 'background') {
+      playbackStore.getState().stopSound();
+      void database.sync();
+    }
   });
 
   return null;

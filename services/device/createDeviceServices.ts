@@ -6,7 +6,9 @@ import type { DeviceServices } from '@/services/services';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { deviceSharing } from './deviceSharing';
 import { deviceSqlite } from './deviceSqlite';
+import { expoAudioPlayer } from './expoAudioPlayer';
 import { expoFileStorage } from './expoFileStorage';
+import { expoTextToSpeech } from './expoTextToSpeech';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
 import { netInfoNetwork } from './netInfoNetwork';
 import { systemClock } from './systemClock';
@@ -19,6 +21,8 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
+    audioPlayer: expoAudioPlayer,
+    textToSpeech: expoTextToSpeech,
     documentPicker: deviceDocumentPicker,
     sharing: deviceSharing,
     sqlite: deviceSqlite,

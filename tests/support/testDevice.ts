@@ -6,6 +6,7 @@ import { openUserDatabase } from '@/data/openUserDatabase';
 import { createEmulatorClient } from '@/dev/createEmulatorClient';
 import { DEV_APP_SETTINGS } from '@/dev/devAppSettings';
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { FakeAudioPlayer, FakeTextToSpeech } from '@/dev/fakes/FakeAudioOutput';
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { FakeDocumentPicker } from '@/dev/fakes/FakeDocumentPicker';
 import { FakeFileStorage } from '@/dev/fakes/FakeFileStorage';
@@ -36,6 +37,8 @@ export function createTestDevice({ time = Date.now(), timeZone = 'UTC' } = {}) {
     keyValueStorage: new FakeKeyValueStorage(),
     layoutDirection: new FakeLayoutDirection(),
     network: new FakeNetwork(),
+    audioPlayer: new FakeAudioPlayer(),
+    textToSpeech: new FakeTextToSpeech(),
     documentPicker: new FakeDocumentPicker(),
     sharing: new FakeSharing(),
     sqlite: nodeSqlite,
