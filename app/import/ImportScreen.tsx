@@ -1,0 +1,52 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { useDialog } from '@/contexts/DialogContext';
+import { useI18n } from '@/contexts/I18nContext';
+
+import { PreviewStep } from './PreviewStep';
+import { ProgressStep } from './ProgressStep';
+import { ResultStep } from './ResultStep';
+import { SourceStep } from './SourceStep';
+import { useImportState } from './useImportState';
+
+export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactElement {
+  const { t } = useI18n();
+  const { confirm } = useDialog();
+  const importState = useImportState();
+  const [pastedText, setPastedText] = useState('');
+  const { activity, source, result } = importState;
+  const isWorking = activity !== null && activity !== 'picking';
+
+  // Going back undoes one step at a time.
+  usePreventRemove(
+    !result && (isWorking || source !== null || pastedText.trim() !== ''),
+    async ({ data }) => {
+      if (isWorking) return importState.cancelActivity();
+      if (source) return importState.discardSource();
+      const isConfirmed = await confirm({
+        title: t('common.discardChanges.title'),
+        message: t('common.discardChanges.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDestructive: true,
+      });
+      if (isConfirmed) navigation.dispatch(data.action);
+    },
+  );
+
+  if (result) {
+    return (
+      <ResultStep
+        result={result}
+        onStudy={() => navigation.replace('Study', { courseId: result.courseId })}
+        onDone={navigation.goBack}
+      />
+    );
+  }
+  if (source)
+    return <PreviewStep importState={importState} source={source} courseId={route.params?.courseId} />;
+  if (isWorking) return <ProgressStep importState={importState} />;
+  return <SourceStep importState={importState} pastedText={pastedText} onChangePastedText={setPastedText} />;
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SPACING } from '@/constants/layout';
+import { useI18n } from '@/contexts/I18nContext';
+import { joinLines } from '@/data/import/fitCardText';
+import type { PreviewCard } from '@/data/import/importPreview';
+import type { CourseFields } from '@/domain/course';
+
+interface SampleCardsSectionProps {
+  cards: readonly PreviewCard[];
+  languages: Pick<CourseFields, 'langFrom' | 'langTo'>;
+}
+
+const SAMPLE_CARD_COUNT = 3;
+
+export function SampleCardsSection({
+  cards,
+  languages: { langFrom, langTo },
+}: SampleCardsSectionProps): ReactElement {
+  const { t } = useI18n();
+  return (
+    <>
+      <SectionHeader title={t('import.preview.foundCount', { count: cards.length })} />
+      <ListGroup>
+        <View style={styles.row}>
+          {(['front', 'back'] as const).map((side) => (
+            <AppText key={side} variant="label" color="textMuted" style={styles.cell}>
+              {t(`import.columns.roles.${side}`)}
+            </AppText>
+          ))}
+        </View>
+        {cards.slice(0, SAMPLE_CARD_COUNT).map(({ sourceKey, front, back, example, note }) => (
+          <View key={sourceKey} accessible style={styles.row}>
+            <AppText variant="bodyStrong" lang={langTo} numberOfLines={3} style={styles.cell}>
+              {front}
+            </AppText>
+            <View style={styles.cell}>
+              <AppText lang={langFrom} numberOfLines={3}>
+                {back}
+              </AppText>
+              {!!(example || note) && (
+                <AppText variant="caption" color="textMuted" lang={langTo} numberOfLines={2}>
+                  {joinLines([example, note])}
+                </AppText>
+              )}
+            </View>
+          </View>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  cell: { flex: 1 },
+});

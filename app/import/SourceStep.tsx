@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
+import { useI18n } from '@/contexts/I18nContext';
+import type { ImportState } from '@/stores/importStore';
+
+import { FailureBanner } from './FailureBanner';
+import { useLimitParameters } from './useLimitParameters';
+import { useScrollToFailure } from './useScrollToFailure';
+
+interface SourceStepProps {
+  importState: ImportState;
+  pastedText: string;
+  onChangePastedText: (text: string) => void;
+}
+
+const HELP_TOPICS = [
+  { name: 'anki', icon: 'albums-outline' },
+  { name: 'quizlet', icon: 'clipboard-outline' },
+  { name: 'spreadsheet', icon: 'grid-outline' },
+] as const;
+
+export function SourceStep({ importState, pastedText, onChangePastedText }: SourceStepProps): ReactElement {
+  const { t } = useI18n();
+  const limits = useLimitParameters();
+  const { activity, failure, pickFile, readText } = importState;
+  const scrollRef = useScrollToFailure(failure);
+  const hasText = pastedText.trim() !== '';
+
+  return (
+    <Screen
+      title={t('import.title')}
+      scrollRef={scrollRef}
+      footer={hasText && <Button label={t('common.continue')} onPress={() => readText(pastedText)} />}
+    >
+      {failure && <FailureBanner failure={failure} />}
+      <Card>
+        <View style={styles.introduction}>
+          <IconTile icon="download-outline" />
+          <View style={styles.introductionText}>
+            <AppText variant="subheading">{t('import.source.fileTitle')}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t('import.source.fileDescription')}
+            </AppText>
+          </View>
+        </View>
+        <Button
+          label={t('import.source.chooseFile')}
+          icon="folder-open-outline"
+          variant={hasText ? 'secondary' : 'primary'}
+          isLoading={activity === 'picking'}
+          onPress={pickFile}
+        />
+      </Card>
+      <TextField
+        label={t('import.source.pasteLabel')}
+        hint={t('import.source.pasteHint')}
+        placeholder={t('import.source.pastePlaceholder')}
+        value={pastedText}
+        onChangeText={onChangePastedText}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        style={styles.pasteInput}
+      />
+      <SectionHeader title={t('import.help.title')} />
+      <ListGroup>
+        {HELP_TOPICS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone="neutral"
+            title={t(`import.help.${name}.title`)}
+            subtitle={t(`import.help.${name}.steps`)}
+          />
+        ))}
+      </ListGroup>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('import.source.limits', limits)}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  introductionText: { flex: 1 },
+  pasteInput: { minHeight: 120 },
+});
