@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
 import { useUserData } from '@/hooks/useUserData';
@@ -19,6 +20,7 @@ export function SignedInNavigator(): ReactElement {
       {isOnboarded && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Import" component={ImportScreen} />
         </>
       )}
     </Stack.Navigator>
