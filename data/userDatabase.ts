@@ -83,6 +83,7 @@ export interface ReviewReceipt {
   readonly log: ReviewLog;
   readonly reviewItem: ReviewItem;
   readonly previousProgress: ReviewProgress;
+  readonly deviceId: string;
   readonly addedTotals: ReviewTotals;
 }
 
@@ -162,7 +163,7 @@ export interface UserDatabase {
   enrollInCourse(course: CourseMetadata): Promise<void>;
   /** Removes the course's cards from this device. Its progress returns with the next enrollment. */
   leaveCourse(courseId: string): Promise<void>;
-  /** Adds a page to the stored version, skipping known cards. Rejects if another version is stored. */
+  /** Adds a page to the stored version; a repeated page changes nothing. Rejects if another version is stored. */
   appendCatalogCards(page: CatalogCards): Promise<void>;
   /** Replaces the stored cards in one step. Cards that keep their id keep their progress. */
   replaceCatalogCards(content: CatalogCards): Promise<void>;

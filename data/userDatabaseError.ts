@@ -27,3 +27,7 @@ const STORAGE_FULL_PATTERN =
 export function getStorageErrorCode(error: unknown): 'storage_full' | 'storage_failed' {
   return STORAGE_FULL_PATTERN.test(String(error)) ? 'storage_full' : 'storage_failed';
 }
+
+export function isCorruptDataError(error: unknown): boolean {
+  return error instanceof UserDatabaseError && error.code === 'corrupt_data';
+}

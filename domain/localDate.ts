@@ -3,11 +3,11 @@ import { z } from 'zod';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 /** Every UTC offset in use is a multiple of 15 minutes, between -12 and +14 hours. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 const MAX_OFFSET_MS = 15 * HOUR_MS;
-const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 /** A calendar date as `YYYY-MM-DD`. Dates compare correctly as strings. */
 export type LocalDate = string;
@@ -17,6 +17,7 @@ export const localDateSchema = z.iso.date();
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const dayStartTimes = new Map<string, number>();
 
 function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -46,8 +47,8 @@ export function getWeekdayIndex(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
 
-/** The first instant of `date`, found by bisection because some daylight-saving changes skip 00:00. */
-export function getDayStartTime(date: LocalDate, timeZone: string): number {
+/** Uses bisection, because some daylight-saving changes skip 00:00. */
+function findDayStartTime(date: LocalDate, timeZone: string): number {
   let earlierStep = (Date.parse(date) - MAX_OFFSET_MS) / OFFSET_STEP_MS;
   let laterStep = (Date.parse(date) + MAX_OFFSET_MS) / OFFSET_STEP_MS;
   while (laterStep - earlierStep > 1) {
@@ -56,6 +57,14 @@ export function getDayStartTime(date: LocalDate, timeZone: string): number {
     else laterStep = middleStep;
   }
   return laterStep * OFFSET_STEP_MS;
+}
+
+/** The first instant of `date`. Cached, because every grade needs it and Intl calls are slow on Hermes. */
+export function getDayStartTime(date: LocalDate, timeZone: string): number {
+  const cacheKey = `${date} ${timeZone}`;
+  const startTime = dayStartTimes.get(cacheKey) ?? findDayStartTime(date, timeZone);
+  dayStartTimes.set(cacheKey, startTime);
+  return startTime;
 }
 
 /** The first instant of the local date after the one that contains `time`. */

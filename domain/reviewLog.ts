@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { idSchema } from './ids';
-import { localDateSchema, MINUTE_MS, timestampSchema } from './localDate';
-import { gradeSchema, scheduleSchema } from './scheduler';
+import { DAY_MS, localDateSchema, MAX_TIMESTAMP, MINUTE_MS, timestampSchema } from './localDate';
+import { gradeSchema, MAX_INTERVAL_DAYS, scheduleSchema } from './scheduler';
 
 /** A longer time on one card means that the user was away, so the device records this much instead. */
 export const MAX_ELAPSED_MS = 2 * MINUTE_MS;
@@ -13,7 +13,8 @@ export const reviewLogSchema = z.object({
   reviewItemId: idSchema,
   courseId: idSchema,
   grade: gradeSchema,
-  reviewedAt: timestampSchema,
+  /** Leaves room for the longest interval, so that the resulting `dueAt` is valid. */
+  reviewedAt: timestampSchema.max(MAX_TIMESTAMP - MAX_INTERVAL_DAYS * DAY_MS),
   /** `reviewedAt`, raised above the item's `orderStamp` if another device's clock was ahead. */
   orderStamp: timestampSchema,
   localDate: localDateSchema,

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { LocalState } from '@/data/LocalState';
+import { UserDatabaseError } from '@/data/userDatabaseError';
+import type { CourseView } from '@/data/view/CourseView';
+import type { UserView } from '@/data/view/UserView';
+import type { UserCourse } from '@/domain/course';
+import type { Change } from '@/domain/sync/changes';
+import type { OwnCard, OwnCourse } from '@/domain/sync/documents';
+
+export interface OperationContext {
+  readonly state: LocalState;
+  /** Validates and stores `changes` as one outbox entry, and schedules a sync. Call it inside `runExclusive`. */
+  readonly commitChanges: (changes: readonly Change[]) => Promise<void>;
+}
+
+export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new UserDatabaseError('invalid_input', z.prettifyError(result.error));
+  return result.data;
+}
+
+/** The own and enrolled courses, or only `courseId` if it is one of them. */
+export function selectCourses(state: LocalState, courseId?: string): readonly UserCourse[] {
+  return state.publisher.snapshot.courses.filter(
+    (course) => courseId === undefined || course.id === courseId,
+  );
+}
+
+export function requireCourse(state: LocalState, courseId: string): UserCourse {
+  const [course] = selectCourses(state, courseId);
+  if (!course) throw new UserDatabaseError('not_found', `No own or enrolled course has the id ${courseId}`);
+  return course;
+}
+
+export function requireOwnCourse(view: UserView, courseId: string): OwnCourse {
+  const course = view.courses.get(courseId);
+  if (!course || course.isDeleted)
+    throw new UserDatabaseError('not_found', `No own course has the id ${courseId}`);
+  return course;
+}
+
+export function loadOwnCourseView(view: UserView, courseId: string): Promise<CourseView> {
+  return view.loadCourseView(requireOwnCourse(view, courseId).id);
+}
+
+export function requireCard(courseView: CourseView, cardId: string): OwnCard {
+  const card = courseView.getLiveCard(cardId);
+  if (!card) throw new UserDatabaseError('not_found', `Course ${courseView.courseId} has no card ${cardId}`);
+  return card;
+}
