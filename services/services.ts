@@ -10,6 +10,7 @@ import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { SyncBackend } from './syncBackend';
 import type { TextToSpeech } from './textToSpeech';
 import type { UserDocuments } from './userDocuments';
 
@@ -30,6 +31,7 @@ export interface DeviceServices {
 export interface RemoteServices {
   readonly auth: Auth;
   readonly backend: Backend;
+  readonly syncBackend: SyncBackend;
   readonly userDocuments: UserDocuments;
 }
 

@@ -3,12 +3,14 @@ import type { RemoteServices } from '@/services/services';
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebaseBackend } from './firebaseBackend';
 import type { FirebaseClient } from './firebaseClient';
+import { createFirebaseSyncBackend } from './firebaseSyncBackend';
 import { createFirebaseUserDocuments } from './firebaseUserDocuments';
 
 export function createRemoteServices(client: FirebaseClient): RemoteServices {
   return {
     auth: createFirebaseAuth(client),
     backend: createFirebaseBackend(client),
+    syncBackend: createFirebaseSyncBackend(client),
     userDocuments: createFirebaseUserDocuments(client),
   };
 }
