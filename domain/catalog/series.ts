@@ -1,0 +1,19 @@
+/** In the order in which the catalog lists the courses of one level. */
+export const COURSE_SERIES = [
+  'comprehensive',
+  'intensive',
+  'examples',
+  'picture',
+  'phrasebook',
+  'abroad',
+  'film',
+  'business',
+  'grammar',
+  'kids',
+] as const;
+
+export type CourseSeries = (typeof COURSE_SERIES)[number];
+
+export function isCourseSeries(series: string | null): series is CourseSeries {
+  return COURSE_SERIES.some((knownSeries) => knownSeries === series);
+}

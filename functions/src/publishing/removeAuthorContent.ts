@@ -1,0 +1,26 @@
+import { getCatalogCollection } from '@/functions/src/catalog/catalogDocuments';
+import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { withdrawCourse } from '@/functions/src/catalog/withdrawCourse';
+import { deleteReports } from '@/functions/src/reports/contentReports';
+
+/**
+ * Removes every trace of `userId` from the catalog and the reports. With `keepsPublishedCourses`, the courses
+ * that are published stay without an author. A call that was interrupted can be repeated.
+ */
+export async function removeAuthorContent(
+  { firestore }: ServerDependencies,
+  userId: string,
+  { keepsPublishedCourses }: { readonly keepsPublishedCourses: boolean },
+): Promise<void> {
+  const { docs: courses } = await getCatalogCollection(firestore).where('ownerId', '==', userId).get();
+  for (const course of courses) {
+    if (keepsPublishedCourses && course.data().published) {
+      await course.ref.update({ ownerId: null, authorName: '' });
+    } else {
+      await withdrawCourse(firestore, course.id);
+      await deleteReports(firestore, 'target.courseId', course.id);
+      await course.ref.delete();
+    }
+  }
+  await deleteReports(firestore, 'reporterId', userId);
+}
