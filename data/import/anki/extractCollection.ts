@@ -44,24 +44,33 @@ async function assertSupportedVersion(
   }
 }
 
-/** Returns page size times page count. Header layout: https://www.sqlite.org/fileformat.html, section 1.3. */
-function getDeclaredDatabaseSize(firstChunk: Uint8Array): number {
+/** Returns null if the header has no valid page count. Layout: SQLite's file format, section 1.3. */
+function getDeclaredDatabaseSize(firstChunk: Uint8Array): number | null {
   const signature = String.fromCharCode(...firstChunk.subarray(0, SQLITE_SIGNATURE.length));
   if (firstChunk.length < SQLITE_HEADER_BYTES || signature !== SQLITE_SIGNATURE) {
     throw new ImportError('corrupt_package', 'The collection is not a SQLite database.');
   }
   const header = new DataView(firstChunk.buffer, firstChunk.byteOffset, SQLITE_HEADER_BYTES);
   const pageBytes = header.getUint16(16) === 1 ? 65_536 : header.getUint16(16);
-  return pageBytes * header.getUint32(28);
+  const pageCount = header.getUint32(28);
+  const isPageCountValid = pageCount > 0 && header.getUint32(24) === header.getUint32(92);
+  return isPageCountValid ? pageBytes * pageCount : null;
 }
 
-/** Refuses most decompression bombs at their first chunk, and the rest when their output passes the limit. */
+/** Stops a decompression bomb at its first chunk, at the end of its database or, at the latest, at the limit. */
 function createBoundedWriter(writeChunk: ChunkWriter): ChunkWriter {
+  let declaredBytes: number | null = null;
   let outputBytes = 0;
   return (chunk) => {
-    if (outputBytes === 0) assertImportLimit('collection_too_large', getDeclaredDatabaseSize(chunk));
+    if (outputBytes === 0) declaredBytes = getDeclaredDatabaseSize(chunk);
     outputBytes += chunk.length;
-    assertImportLimit('collection_too_large', outputBytes);
+    assertImportLimit('collection_too_large', declaredBytes ?? outputBytes);
+    if (declaredBytes !== null && outputBytes > declaredBytes) {
+      throw new ImportError(
+        'corrupt_package',
+        `The collection continues past its declared ${declaredBytes} bytes.`,
+      );
+    }
     writeChunk(chunk);
   };
 }

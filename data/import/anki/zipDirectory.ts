@@ -4,7 +4,7 @@ import { ImportError } from '../ImportError';
 import type { ImportTask } from '../ImportTask';
 
 // fflate's ZIP readers need every byte of an archive, so the central directory is read here by offset.
-// Record layouts: https://pkware.cachefly.net/webdocs/casestudies/APPNOTE.TXT, sections 4.3 and 4.5.3.
+// Record layouts: PKWARE's ZIP specification (APPNOTE.TXT).
 
 export interface ZipEntry {
   readonly compressionMethod: number;

@@ -62,10 +62,10 @@ function detectColumnSeparator(rows: readonly string[], sample: string): string 
   return COLUMN_SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-/** Quizlet can put all cards on one line, with a semicolon between them. */
-function detectRowSeparator(lines: readonly string[], columnSeparator: string | undefined): string {
-  if (lines.length !== 1) return '\n';
-  const rows = lines[0].split(';');
+/** Quizlet can put all cards on one line, with a semicolon and no space between them. */
+function detectRowSeparator(sample: string, columnSeparator: string | undefined): string {
+  if (sample.trim().includes('\n')) return '\n';
+  const rows = sample.split(/;(?! )/);
   const candidates = columnSeparator === undefined ? COLUMN_SEPARATORS : [columnSeparator];
   const hasSeveralCards = candidates.some(
     (separator) => rows.filter((row) => row.includes(separator)).length > 1,
@@ -76,8 +76,7 @@ function detectRowSeparator(lines: readonly string[], columnSeparator: string | 
 /** Detects the separators that `overrides` does not specify. `text` must have LF line ends. */
 export function detectSeparators(text: string, overrides: Partial<Separators>): Separators {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const lines = getSampleLines(sample);
-  const rowSeparator = overrides.rowSeparator ?? detectRowSeparator(lines, overrides.columnSeparator);
-  const rows = rowSeparator === '\n' ? lines : sample.split(rowSeparator, SAMPLE_ROW_COUNT);
+  const rowSeparator = overrides.rowSeparator ?? detectRowSeparator(sample, overrides.columnSeparator);
+  const rows = rowSeparator === '\n' ? getSampleLines(sample) : sample.split(rowSeparator, SAMPLE_ROW_COUNT);
   return { rowSeparator, columnSeparator: overrides.columnSeparator ?? detectColumnSeparator(rows, sample) };
 }
