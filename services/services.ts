@@ -2,6 +2,7 @@ import type { AppSettings } from './appSettings';
 import type { AudioPlayer } from './audioPlayer';
 import type { Auth } from './auth';
 import type { Backend } from './backend';
+import type { Catalog } from './catalog';
 import type { Clock } from './clock';
 import type { DocumentPicker } from './documentPicker';
 import type { FileStorage } from './fileStorage';
@@ -31,6 +32,7 @@ export interface DeviceServices {
 export interface RemoteServices {
   readonly auth: Auth;
   readonly backend: Backend;
+  readonly catalog: Catalog;
   readonly syncBackend: SyncBackend;
   readonly userDocuments: UserDocuments;
 }

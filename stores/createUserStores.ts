@@ -1,5 +1,6 @@
 import type { UserDatabase } from '@/data/userDatabase';
 
+import { createDraftStore, type DraftStore } from './draftStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createUserDataStore, type UserDataStore } from './userDataStore';
 import type { UserStoreDependencies } from './userStoreDependencies';
@@ -7,6 +8,7 @@ import type { UserStoreDependencies } from './userStoreDependencies';
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly draftStore: DraftStore;
   readonly playbackStore: PlaybackStore;
 }
 
@@ -17,6 +19,7 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    draftStore: createDraftStore(dependencies),
     playbackStore: createPlaybackStore(dependencies),
   };
 }

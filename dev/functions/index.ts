@@ -3,4 +3,11 @@ import { initializeApp } from 'firebase-admin/app';
 import { createServerDependencies } from '@/functions/src/common/createServerDependencies';
 import { createFunctions } from '@/functions/src/createFunctions';
 
-module.exports = createFunctions({ ...createServerDependencies(initializeApp()) });
+import { createEspeakSynthesizer } from './createEspeakSynthesizer';
+import { devMediaSettings } from './devMediaSettings';
+
+module.exports = createFunctions({
+  ...createServerDependencies(initializeApp()),
+  mediaSettings: devMediaSettings,
+  speechSynthesizer: createEspeakSynthesizer(),
+});

@@ -1,13 +1,22 @@
-import type { ServerDependencies } from './common/serverDependencies';
+import { createCatalogFunctions } from './catalog/createCatalogFunctions';
+import type { CatalogDependencies } from './catalog/getCourseCards';
 import { createStartIntro } from './intro/startIntro';
+import { createMediaFunctions } from './media/createMediaFunctions';
+import type { MediaDependencies } from './media/serveMedia';
+import { createPublishingFunctions } from './publishing/createPublishingFunctions';
+import { createReportFunctions } from './reports/createReportFunctions';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
-export type FunctionDependencies = ServerDependencies;
+export type FunctionDependencies = CatalogDependencies & MediaDependencies;
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(dependencies: FunctionDependencies): Record<string, unknown> {
   return {
     startIntro: createStartIntro(dependencies),
     ...createSyncFunctions(dependencies),
+    ...createCatalogFunctions(dependencies),
+    ...createMediaFunctions(dependencies),
+    ...createPublishingFunctions(dependencies),
+    ...createReportFunctions(dependencies),
   };
 }

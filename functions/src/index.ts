@@ -1,6 +1,17 @@
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
 
 import { createServerDependencies } from './common/createServerDependencies';
 import { createFunctions } from './createFunctions';
+import { createMediaSettings } from './media/mediaSettings';
 
-module.exports = createFunctions({ ...createServerDependencies(initializeApp()) });
+setGlobalOptions({ secrets: ['MEDIA_SIGNING_KEY'] });
+
+// Secrets exist only at run time, not while the CLI loads this file to deploy it. The getters defer each
+// setting to its first use, so a missing one fails only the functions that need it, with its name.
+module.exports = createFunctions({
+  ...createServerDependencies(initializeApp()),
+  get mediaSettings() {
+    return createMediaSettings(process.env);
+  },
+});

@@ -2,6 +2,7 @@ import type { RemoteServices } from '@/services/services';
 
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebaseBackend } from './firebaseBackend';
+import { createFirebaseCatalog } from './firebaseCatalog';
 import type { FirebaseClient } from './firebaseClient';
 import { createFirebaseSyncBackend } from './firebaseSyncBackend';
 import { createFirebaseUserDocuments } from './firebaseUserDocuments';
@@ -10,6 +11,7 @@ export function createRemoteServices(client: FirebaseClient): RemoteServices {
   return {
     auth: createFirebaseAuth(client),
     backend: createFirebaseBackend(client),
+    catalog: createFirebaseCatalog(client),
     syncBackend: createFirebaseSyncBackend(client),
     userDocuments: createFirebaseUserDocuments(client),
   };

@@ -1,8 +1,9 @@
 const resolveModule = require('@react-native/jest-preset/jest/resolver');
 
-// Selects Firebase's Node builds, except for Auth, and the JavaScript build of react-native-worklets.
+// Selects the Node builds of Firebase (except Auth) and of the Admin SDK's dependencies, and the
+// JavaScript build of react-native-worklets.
 module.exports = (request, options) => {
-  if (/^(firebase\/|@firebase\/(?!auth$))/.test(request)) {
+  if (/^(firebase\/|@firebase\/(?!auth$)|(uuid|jose)$)/.test(request)) {
     return resolveModule(request, { ...options, conditions: ['node', 'require', 'default'] });
   }
   if (`${options.basedir}/${request}`.includes('react-native-worklets')) {

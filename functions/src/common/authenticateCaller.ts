@@ -5,13 +5,22 @@ export interface Caller {
   readonly userId: string;
   /** When the user last presented a credential, in epoch milliseconds with a resolution of one second. */
   readonly signedInAt: number;
+  /** The request's Host header. */
+  readonly requestHost: string | undefined;
 }
 
 /** An ID token stays valid for an hour after its account is deleted or revoked, and onCall checks neither. */
-export async function authenticateCaller(firestore: Firestore, { auth }: CallableRequest): Promise<Caller> {
+export async function authenticateCaller(
+  firestore: Firestore,
+  { auth, rawRequest }: CallableRequest,
+): Promise<Caller> {
   if (!auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
 
-  const caller = { userId: auth.uid, signedInAt: auth.token.auth_time * 1000 };
+  const caller = {
+    userId: auth.uid,
+    signedInAt: auth.token.auth_time * 1000,
+    requestHost: rawRequest.headers.host,
+  };
   const [deletionMarker, revocation] = await firestore.getAll(
     firestore.doc(`deletedUsers/${caller.userId}`),
     firestore.doc(`sessionRevocations/${caller.userId}`),

@@ -28,6 +28,8 @@ export async function openSignedInApp(page, options = {}) {
 
 /** An installed app starts without a connection. The preview's files come from the disk to match that. */
 export async function reloadOffline(page) {
+  // Chromium treats a page without a server address as public, and then blocks its loopback requests.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${process.env.PREVIEW_URL}/**`, (route) => {
     const { pathname } = new URL(route.request().url());
     return route.fulfill({
