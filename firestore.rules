@@ -24,8 +24,9 @@ service cloud.firestore {
       return value is map && value.keys().hasAll(keys) && value.keys().hasOnly(keys);
     }
 
+    // Counts code points, as the schemas do; size() counts UTF-16 code units.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isIntegerInRange(value, minimum, maximum) {

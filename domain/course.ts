@@ -52,4 +52,6 @@ export interface UserCourse extends CourseMetadata {
   readonly storedVersion: number | null;
   /** Equals `cardCount` for an own course. */
   readonly storedCardCount: number;
+  /** An estimate for the cards' text on this device, without media. */
+  readonly storedSizeBytes: number;
 }

@@ -15,6 +15,8 @@ const ITEMS_PER_SLICE = 2000;
 /** One course's cards and review items: those of the checkpoint, with the outbox's on top. */
 export class CourseView {
   cardCount: number;
+  /** An estimate: it counts one byte for each character of the cards' JSON. */
+  sizeBytes: number;
   private readonly clock: Clock;
   private readonly progress: ProgressTable;
   private readonly storedCards: CardTable;
@@ -36,6 +38,7 @@ export class CourseView {
     this.storedCards = storedCourse?.cards ?? new CardTable(storage, clock);
     this.hasOrphanItems = storedCourse?.hasOrphanItems ?? true;
     this.cardCount = this.storedCards.cardCount;
+    this.sizeBytes = this.storedCards.files.reduce((sum, file) => sum + file.length, 0);
   }
 
   /** Must resolve before any method that reads or changes cards. */
@@ -56,6 +59,7 @@ export class CourseView {
     const countChange = Number(!card.isDeleted) - Number(this.getLiveCard(card.id) !== undefined);
     this.pendingCards.set(card.id, card);
     this.cardCount += countChange;
+    if (countChange > 0) this.sizeBytes += JSON.stringify(card).length;
     this.sortedCards = null;
     if (countChange !== 0) this.counter = null;
   }

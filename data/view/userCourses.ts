@@ -7,7 +7,7 @@ function findUserCourse(view: UserView, userId: string, courseId: string): UserC
   const course = view.courses.get(courseId);
   if (course?.isDeleted === false) {
     const { id, title, description, langFrom, langTo, isReversed, createdAt } = course;
-    const { cardCount } = view.getCourseView(id);
+    const { cardCount, sizeBytes } = view.getCourseView(id);
     return {
       kind: 'own',
       id,
@@ -26,6 +26,7 @@ function findUserCourse(view: UserView, userId: string, courseId: string): UserC
       startedAt: createdAt,
       storedVersion: null,
       storedCardCount: cardCount,
+      storedSizeBytes: sizeBytes,
     };
   }
 
@@ -39,6 +40,7 @@ function findUserCourse(view: UserView, userId: string, courseId: string): UserC
     startedAt: enrollment.startedAt,
     storedVersion: view.checkpoint.storedCourses.get(courseId)?.version ?? null,
     storedCardCount: view.getCourseView(courseId).cardCount,
+    storedSizeBytes: view.getCourseView(courseId).sizeBytes,
   };
 }
 

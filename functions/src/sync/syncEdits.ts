@@ -6,6 +6,7 @@ import { type Edit, editSchema } from '@/domain/sync/changes';
 import { syncEditsContract } from '@/domain/sync/contracts';
 import type { Callable } from '@/functions/src/common/defineCallable';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { unpublishCourse } from '@/functions/src/publishing/unpublishCourse';
 
 import { defineSyncCallable } from './defineSyncCallable';
 import { type ReadSet, runSyncTransaction } from './runSyncTransaction';
@@ -56,10 +57,12 @@ export function createSyncEdits(dependencies: ServerDependencies): Callable {
     );
 
     // Too large for the transaction. If it is interrupted, the device gets no response and repeats the edit.
-    for (const { courseId } of edits.filter((edit) => edit.type === 'deleteCourse')) {
+    for (const [index, { data: edit }] of results.entries()) {
+      if (edit?.type !== 'deleteCourse' || statuses[index] !== 'accepted') continue;
+      await unpublishCourse(firestore, userId, edit.courseId);
       await Promise.all(
         ['cards', 'reviewItems'].map((name) =>
-          deleteCourseDocuments(firestore, `users/${userId}/${name}`, courseId),
+          deleteCourseDocuments(firestore, `users/${userId}/${name}`, edit.courseId),
         ),
       );
     }
