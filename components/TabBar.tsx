@@ -86,8 +86,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   activeIndicator: { backgroundColor: colors.accent },
   badge: {
     position: 'absolute',
-    top: -6,
-    start: 14,
+    top: -3,
+    start: 17,
     width: 28,
     borderRadius: RADIUS.full,
     borderWidth: 2,

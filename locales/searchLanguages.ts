@@ -1,3 +1,4 @@
+import { foldText } from '@/domain/foldText';
 import type { StudyLanguage, UiLanguage } from '@/domain/languages';
 
 import { ENDONYMS, LANGUAGE_NAME_LOADERS } from './languageNames';
@@ -10,10 +11,6 @@ type LanguageSearch<Language> = {
   query: string;
   pinnedLanguages: readonly string[];
 };
-
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 /**
  * Returns the `languages` whose name in `locale`, in English or in itself contains `query`:

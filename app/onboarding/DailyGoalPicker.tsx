@@ -52,7 +52,7 @@ export function DailyGoalPicker({ value, onChange }: DailyGoalPickerProps): Reac
       {isIntroActive && (
         <Banner
           icon="gift"
-          message={t('onboarding.dailyGoal.introAccess', { date: formatDate(introEndsAt, 'long') })}
+          message={t('onboarding.dailyGoal.introAccess', { date: formatDate(introEndsAt, 'short') })}
         />
       )}
     </>

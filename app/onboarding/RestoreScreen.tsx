@@ -12,6 +12,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { useUserStores } from '@/contexts/StoresContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAuthSession } from '@/hooks/useAuthSession';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStorageErrorNotice } from '@/hooks/useStorageErrorNotice';
 import { useUserData } from '@/hooks/useUserData';
 
@@ -22,10 +23,11 @@ export function RestoreScreen(): ReactElement {
   const { signOut } = useAuthSession();
   const { database } = useUserStores();
   const { errorCode, isSyncing, restoreProgress } = useUserData((state) => state.syncStatus);
+  const isOnline = useIsOnline();
   const storageErrorNotice = useStorageErrorNotice();
   const footer = <Button label={t('onboarding.signOut.label')} variant="ghost" onPress={signOut} />;
 
-  if (errorCode !== null && !isSyncing) {
+  if (!isOnline || (errorCode !== null && !isSyncing)) {
     return (
       <Screen footer={footer}>
         {storageErrorNotice ? (

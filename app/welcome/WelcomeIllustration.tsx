@@ -5,15 +5,16 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { LIGHT_THEME } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
-import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { createThemedStyles, ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 
 const WIDTH = 288;
 
 const GREETING_CARDS = [
-  { text: 'Bonjour', lang: 'fr', tone: 'info', translateX: -56, translateY: 10, rotate: '-9deg' },
-  { text: 'Ciao', lang: 'it', tone: 'warning', translateX: 72, translateY: 62, rotate: '8deg' },
-  { text: 'Hola', lang: 'es', tone: 'accent', translateX: -34, translateY: 134, rotate: '-3deg' },
+  { text: 'Bonjour', lang: 'fr', tone: 'info', translateX: -60, translateY: 4, rotate: '-9deg' },
+  { text: 'Ciao', lang: 'it', tone: 'warning', translateX: 66, translateY: 84, rotate: '8deg' },
+  { text: 'Hola', lang: 'es', tone: 'accent', translateX: -60, translateY: 138, rotate: '-3deg' },
 ] as const;
 
 /** One arc for each interval between reviews, which grow as a word is remembered. */
@@ -21,32 +22,34 @@ const INTERVAL_PATH = 'M8 52Q22 28 36 52Q63 12 90 52Q130 -4 170 52Q225 -24 280 5
 const REVIEW_POSITIONS = [8, 36, 90, 170, 280];
 
 export function WelcomeIllustration(): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const { getLanguageName } = useI18n();
   const styles = useStyles();
 
   return (
     <View aria-hidden style={styles.illustration}>
-      {GREETING_CARDS.map(({ text, lang, tone, translateX, translateY, rotate }, index) => (
-        <Entrance key={lang} index={index} style={styles.cardAnchor}>
-          <View
-            style={[
-              styles.card,
-              {
-                backgroundColor: tones[tone].background,
-                transform: [{ translateX }, { translateY }, { rotate }],
-              },
-            ]}
-          >
-            <AppText variant="label" color={tone} allowFontScaling={false}>
-              {getLanguageName(lang)}
-            </AppText>
-            <AppText variant="title" lang={lang} allowFontScaling={false}>
-              {text}
-            </AppText>
-          </View>
-        </Entrance>
-      ))}
+      <ThemeProvider preference="light">
+        {GREETING_CARDS.map(({ text, lang, tone, translateX, translateY, rotate }, index) => (
+          <Entrance key={lang} index={index} style={styles.cardAnchor}>
+            <View
+              style={[
+                styles.card,
+                {
+                  backgroundColor: LIGHT_THEME.tones[tone].background,
+                  transform: [{ translateX }, { translateY }, { rotate }],
+                },
+              ]}
+            >
+              <AppText variant="label" color={tone} allowFontScaling={false}>
+                {getLanguageName(lang)}
+              </AppText>
+              <AppText variant="title" lang={lang} allowFontScaling={false}>
+                {text}
+              </AppText>
+            </View>
+          </Entrance>
+        ))}
+      </ThemeProvider>
       <Entrance index={GREETING_CARDS.length}>
         <Svg width={WIDTH} height={60}>
           <Path

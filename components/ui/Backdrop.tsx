@@ -1,11 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useCallback, useContext, useSyncExternalStore, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/layout';
-import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { DARK_THEME } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 1.08 }] } },
@@ -34,7 +35,6 @@ function useIsScreenFocused(): boolean {
 
 export const Backdrop = memo(function Backdrop(): ReactElement {
   const { gradients } = useTheme();
-  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const animationPlayState = useIsScreenFocused() ? 'running' : 'paused';
 
@@ -49,11 +49,23 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+// The dark theme's colours are bright enough to tint either gradient without greying it.
+const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   clipped: { overflow: 'hidden' },
-  circle: { position: 'absolute', aspectRatio: 1, borderRadius: RADIUS.full, backgroundColor: colors.accent },
-  topCircle: { top: -170, end: -150, width: 400, opacity: 0.06 },
-  middleCircle: { top: '34%', start: -170, width: 300, opacity: 0.04, backgroundColor: colors.info },
-  bottomCircle: { bottom: '8%', end: -90, width: 220, opacity: 0.035 },
-}));
+  circle: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: RADIUS.full,
+    backgroundColor: DARK_THEME.colors.accent,
+  },
+  topCircle: { top: -170, end: -150, width: 400, opacity: 0.08 },
+  middleCircle: {
+    top: '34%',
+    start: -170,
+    width: 300,
+    opacity: 0.05,
+    backgroundColor: DARK_THEME.colors.info,
+  },
+  bottomCircle: { bottom: '8%', end: -90, width: 220, opacity: 0.04 },
+});

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
@@ -32,16 +32,14 @@ export function Dialog({
   const cancelDialog = (): void => onResult(false);
   useHardwareBack(cancelDialog);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <View onAccessibilityEscape={cancelDialog} style={styles.overlay}>
       <Scrim onPress={cancelDialog} />
-      <AnimatedView
-        role="alertdialog"
-        aria-live="polite"
-        animation="zoomIn"
-        durationMs={DURATION_MS.fast}
-        style={styles.dialog}
-      >
+      <AnimatedView role="alertdialog" animation="zoomIn" durationMs={DURATION_MS.fast} style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

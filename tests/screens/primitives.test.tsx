@@ -1,0 +1,107 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { DialogProvider } from '@/components/ui/DialogProvider';
+import { ToastProvider } from '@/components/ui/ToastProvider';
+import { useDialog } from '@/contexts/DialogContext';
+import { HapticsProvider } from '@/contexts/HapticsContext';
+import { I18nProvider } from '@/contexts/I18nContext';
+
+function Providers({ children }) {
+  return (
+    <I18nProvider locale="en">
+      <HapticsProvider isEnabled={false}>
+        <ToastProvider>
+          <DialogProvider>{children}</DialogProvider>
+        </ToastProvider>
+      </HapticsProvider>
+    </I18nProvider>
+  );
+}
+
+async function renderWithProviders(element) {
+  render(element, { wrapper: Providers });
+  await act(async () => undefined);
+}
+
+function pressButton(name) {
+  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+}
+
+function ConfirmButton({ titles, onResult }) {
+  const { confirm } = useDialog();
+  const requestDialogs = () =>
+    titles.forEach((title) => confirm({ title, confirmLabel: 'Yes' }).then(onResult));
+  return <Button label="Open" onPress={requestDialogs} />;
+}
+
+function SiblingSheets({ visibleTitle }) {
+  return ['First', 'Second'].map((title) => (
+    <BottomSheet key={title} title={title} isVisible={title === visibleTitle} onClose={jest.fn()} />
+  ));
+}
+
+test('text takes the direction of its own language, not that of the interface', async () => {
+  await renderWithProviders(
+    <>
+      <AppText lang="ar">صباح الخير!</AppText>
+      <AppText lang="en">Good morning!</AppText>
+    </>,
+  );
+
+  expect(screen.getByText('صباح الخير!')).toHaveStyle({ writingDirection: 'rtl' });
+  expect(screen.getByText('Good morning!')).toHaveStyle({ writingDirection: 'ltr' });
+});
+
+test('dialogs appear one at a time, in the order of their requests', async () => {
+  const onResult = jest.fn();
+  await renderWithProviders(<ConfirmButton titles={['First', 'Second']} onResult={onResult} />);
+  await pressButton('Open');
+
+  expect(screen.getByRole('header')).toHaveTextContent('First');
+  await pressButton('Yes');
+  expect(screen.getByRole('header')).toHaveTextContent('Second');
+  await pressButton('Cancel');
+  expect(onResult.mock.calls).toEqual([[true], [false]]);
+});
+
+test('Android’s back button cancels a dialog above a sheet and leaves the sheet open', async () => {
+  const onClose = jest.fn();
+  const onResult = jest.fn();
+  await renderWithProviders(
+    <BottomSheet isVisible title="Sheet" onClose={onClose}>
+      <ConfirmButton titles={['Discard?']} onResult={onResult} />
+    </BottomSheet>,
+  );
+  await pressButton('Open');
+  const modal = screen.UNSAFE_getByType(Modal);
+  expect(within(modal).getByText('Discard?')).toBeVisible();
+
+  await act(async () => modal.props.onRequestClose());
+  expect(onResult).toHaveBeenCalledWith(false);
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a sheet is presented only after its sibling has been dismissed', async () => {
+  await renderWithProviders(<SiblingSheets visibleTitle="First" />);
+  screen.rerender(<SiblingSheets visibleTitle="Second" />);
+  expect(screen.queryByText('Second')).toBeNull();
+
+  await screen.findByText('Second');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('an action sheet runs the selected action once, after it has closed', async () => {
+  const onPress = jest.fn();
+  const sheetProps = { title: 'Set', actions: [{ label: 'Export', onPress }], onClose: jest.fn() };
+  await renderWithProviders(<ActionSheet {...sheetProps} isVisible />);
+  await pressButton('Export');
+  expect(onPress).not.toHaveBeenCalled();
+
+  screen.rerender(<ActionSheet {...sheetProps} isVisible={false} />);
+  await waitFor(() => expect(onPress).toHaveBeenCalledTimes(1));
+});

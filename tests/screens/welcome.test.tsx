@@ -1,0 +1,170 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { DAY_MS } from '@/domain/localDate';
+import { AuthError } from '@/services/auth';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  launchSignedInApp,
+  pressButton,
+  setOnline,
+} from '@/tests/support/launchApp';
+import { server } from '@/tests/support/server';
+import {
+  createOnboardedUser,
+  createTestDevice,
+  createTestEmail,
+  TEST_PASSWORD,
+} from '@/tests/support/testDevice';
+
+async function createAuthUser() {
+  const email = createTestEmail();
+  await server.auth.createUser({ email, password: TEST_PASSWORD });
+  return email;
+}
+
+async function submitCredentials(entryLabel, submitLabel, email, password = TEST_PASSWORD) {
+  await pressButton(entryLabel);
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton(submitLabel);
+}
+
+const submitRegistration = (email, password) =>
+  submitCredentials('Create account', 'Create account', email, password);
+const submitSignIn = (email, password) =>
+  submitCredentials('I already have an account', 'Sign in', email, password);
+
+/** The first sync starts on a timer of the fake clock. */
+async function startFirstSync(device) {
+  await screen.findByText('Getting your account ready');
+  await advanceTime(device, 0);
+}
+
+async function selectOption(name) {
+  const option = await screen.findByRole('radio', { name });
+  await act(async () => void fireEvent.press(option));
+}
+
+test('acceptance check 1: a new account completes onboarding, sees the empty Home and gets 3 days of access', async () => {
+  const email = createTestEmail();
+  const device = await launchApp();
+  await submitRegistration(` ${email} `);
+  await startFirstSync(device);
+
+  await enterText('Search languages', 'polski');
+  await selectOption('Polish');
+  await pressButton('Continue');
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await enterText('Search languages', 'thai');
+  await selectOption('Thai');
+  await pressButton('Continue');
+  await selectOption(/^Intermediate/);
+  await pressButton('Continue');
+  await pressButton('Increase: New cards a day');
+  await pressButton('Start learning');
+
+  expect(await screen.findByRole('button', { name: 'Browse catalog' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Create a set' })).toBeVisible();
+
+  await pressButton('1 change waiting to sync');
+  await screen.findByText('Everything is synced');
+  const { uid } = await server.auth.getUserByEmail(email);
+  const user = (await server.firestore.doc(`users/${uid}`).get()).data();
+  expect(user).toMatchObject({ nativeLang: 'pl', targetLang: 'th', level: 'B1', dailyGoal: 15 });
+  expect(user.introEndsAt - user.createdAt).toBe(3 * DAY_MS);
+});
+
+test('an invalid address and a short password are explained beside their fields', async () => {
+  const device = await launchApp();
+  const registerWithPassword = jest.spyOn(device.auth, 'registerWithPassword');
+  await submitRegistration('ada@', '1234567');
+
+  expect(await screen.findByRole('alert', { name: /^Enter an email address/ })).toBeVisible();
+  expect(screen.getByRole('alert', { name: 'Use at least 8 characters' })).toBeVisible();
+  expect(registerWithPassword).not.toHaveBeenCalled();
+});
+
+test('an unreachable service keeps the input, and a retry signs in', async () => {
+  const email = await createAuthUser();
+  const device = await launchApp();
+  await setOnline(device, false);
+  await submitSignIn(email);
+
+  await screen.findByText(/couldn’t reach Wordtide/);
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+
+  await setOnline(device, true);
+  await pressButton('Try again');
+  expect(await screen.findByText('Getting your account ready')).toBeVisible();
+});
+
+test('a wrong password is refused with its reason', async () => {
+  const email = await createAuthUser();
+  await launchApp();
+  await submitSignIn(email, 'wrong-password');
+
+  expect(await screen.findByText(/email or password is wrong/)).toBeVisible();
+});
+
+test('an unclassified refusal shows the service’s error text', async () => {
+  const device = await launchApp();
+  jest
+    .spyOn(device.auth, 'registerWithPassword')
+    .mockRejectedValue(new AuthError('refused', 'Sign-up is closed.'));
+  await submitRegistration(createTestEmail());
+
+  expect(await screen.findByText('That didn’t work: Sign-up is closed.')).toBeVisible();
+});
+
+test('registering a known address offers sign-in with the input kept', async () => {
+  const email = await createAuthUser();
+  await launchApp();
+  await submitRegistration(email);
+  await pressButton('Sign in instead');
+
+  expect(screen.getByText('Welcome back')).toBeVisible();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+});
+
+test('a password reset is requested for the typed address', async () => {
+  const email = await createAuthUser();
+  const device = await launchApp();
+  const sendPasswordReset = jest.spyOn(device.auth, 'sendPasswordReset');
+  await pressButton('I already have an account');
+  await enterText('Email', email);
+  await pressButton('Forgot your password?');
+  await pressButton('Send reset link');
+
+  await screen.findByText(/the link is on its way/);
+  expect(sendPasswordReset.mock.calls).toEqual([[email, 'en']]);
+});
+
+test('the selected interface language is applied', async () => {
+  await launchApp();
+  await pressButton('App language: English');
+  await enterText('Search languages', 'german');
+  await selectOption('German');
+
+  expect(await screen.findByLabelText(/: Deutsch$/)).toBeVisible();
+});
+
+test('an auth session that the service ends returns to Welcome with an explanation', async () => {
+  const { device } = await launchSignedInApp();
+  await act(() => device.auth.signOut());
+
+  expect(await screen.findByText(/You’ve been signed out/)).toBeVisible();
+});
+
+test('a new device that starts offline restores the account once it is online', async () => {
+  const { email } = await createOnboardedUser(createTestDevice());
+  const device = createTestDevice();
+  await device.auth.signInWithPassword(email, TEST_PASSWORD);
+  device.network.setOnline(false);
+  await launchApp(device);
+  await screen.findByText(/needs a connection the first time/);
+
+  await setOnline(device, true);
+  expect(await screen.findByText('Learning: Spanish')).toBeVisible();
+});
