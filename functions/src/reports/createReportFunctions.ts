@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { RequestOf, ResponseOf } from '@/domain/callable';
 import { MAX_REPORTS_PER_HOUR, reportContentContract, type ReportTarget } from '@/domain/catalog/reports';
 import { deriveId } from '@/domain/ids';
 import { HOUR_MS } from '@/domain/localDate';
@@ -34,20 +35,27 @@ async function readExcerpt(firestore: Firestore, target: ReportTarget): Promise<
     : null;
 }
 
+async function reportContent(
+  dependencies: ServerDependencies,
+  userId: string,
+  report: RequestOf<typeof reportContentContract>,
+): Promise<ResponseOf<typeof reportContentContract>> {
+  const { firestore, getTime } = dependencies;
+  if (!(await consumeRateLimit(dependencies, REPORT_RATE_LIMIT, userId))) return { status: 'rate_limited' };
+  const excerpt = await readExcerpt(firestore, report.target);
+  if (excerpt === null) return { status: 'not_found' };
+
+  // The id derives from the content, so that a retry after a lost response adds no second report.
+  await getReportCollection(firestore)
+    .doc(deriveId(userId, JSON.stringify(report)))
+    .set({ ...report, excerpt, reporterId: userId, createdAt: getTime() });
+  return { status: 'reported' };
+}
+
 export function createReportFunctions(dependencies: ServerDependencies): Record<'reportContent', Callable> {
   return {
-    reportContent: defineCallable(dependencies, reportContentContract, async (report, { userId }) => {
-      const { firestore, getTime } = dependencies;
-      if (!(await consumeRateLimit(dependencies, REPORT_RATE_LIMIT, userId)))
-        return { status: 'rate_limited' };
-      const excerpt = await readExcerpt(firestore, report.target);
-      if (excerpt === null) return { status: 'not_found' };
-
-      // The id derives from the content, so that a retry after a lost response adds no second report.
-      await getReportCollection(firestore)
-        .doc(deriveId(userId, JSON.stringify(report)))
-        .set({ ...report, excerpt, reporterId: userId, createdAt: getTime() });
-      return { status: 'reported' };
-    }),
+    reportContent: defineCallable(dependencies, reportContentContract, (request, { userId }) =>
+      reportContent(dependencies, userId, request),
+    ),
   };
 }

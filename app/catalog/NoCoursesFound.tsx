@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import type { ButtonAction } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useI18n } from '@/contexts/I18nContext';
+import { type CatalogFilters, EMPTY_CATALOG_FILTERS } from '@/domain/catalog/catalogQuery';
+
+type NoCoursesFoundProps = { filters: CatalogFilters; onChange: (filters: CatalogFilters) => void };
+
+export function NoCoursesFound({ filters, onChange }: NoCoursesFoundProps): ReactElement {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const { searchText, langFrom, langTo } = filters;
+  const clearedFilters = { ...EMPTY_CATALOG_FILTERS, searchText };
+
+  const generateAction: ButtonAction = {
+    label: t('catalog.empty.generate'),
+    icon: 'sparkles',
+    onPress: () => navigation.navigate('GenerateCards', { lang: langTo ?? undefined }),
+  };
+  const clearAction: ButtonAction | undefined = shallow(filters, clearedFilters)
+    ? undefined
+    : { label: t('catalog.filters.clear'), onPress: () => onChange(clearedFilters) };
+
+  if (shallow(filters, { ...EMPTY_CATALOG_FILTERS, langFrom, langTo })) {
+    return (
+      <EmptyState
+        icon="sparkles"
+        title={t('catalog.empty.languageTitle')}
+        message={t('catalog.empty.languageMessage')}
+        action={generateAction}
+        secondaryAction={clearAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title={t('catalog.empty.title')}
+      message={t('catalog.empty.message')}
+      action={clearAction}
+      secondaryAction={generateAction}
+    />
+  );
+}

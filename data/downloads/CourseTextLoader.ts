@@ -1,0 +1,78 @@
+import type { UserCourse } from '@/domain/course';
+
+import { loadCourseText } from './courseText';
+import {
+  type DownloadContext,
+  findEnrolledCourse,
+  isCourseLocked,
+  listEnrolledCourses,
+} from './downloadContext';
+import { type DownloadErrorCode, getDownloadErrorCode } from './downloadError';
+import type { DownloadManager } from './DownloadManager';
+
+/** Keeps the text of every enrolled course on the device, downloaded or not. */
+export class CourseTextLoader {
+  private readonly context: DownloadContext;
+  private readonly downloadManager: DownloadManager;
+  private readonly onChange: (loadingCourseIds: ReadonlySet<string>) => void;
+  private readonly queuedCourseIds = new Set<string>();
+  private readonly errorCodesByCourseId = new Map<string, DownloadErrorCode>();
+
+  constructor(
+    context: DownloadContext,
+    downloadManager: DownloadManager,
+    onChange: CourseTextLoader['onChange'],
+  ) {
+    this.context = context;
+    this.downloadManager = downloadManager;
+    this.onChange = onChange;
+  }
+
+  /** Starts a load for each course that needs one, except those whose last load failed. */
+  startLoads(): void {
+    for (const course of listEnrolledCourses(this.context)) {
+      const isHandled = this.queuedCourseIds.has(course.id) || this.errorCodesByCourseId.has(course.id);
+      if (!isHandled && this.needsText(course)) void this.runLoad(course.id);
+    }
+    this.publishLoadingIds();
+  }
+
+  /** Lets the next `startLoads` try the failed courses again. */
+  clearErrors(): void {
+    for (const [courseId, errorCode] of this.errorCodesByCourseId) {
+      if (errorCode !== 'withdrawn') this.errorCodesByCourseId.delete(courseId);
+    }
+  }
+
+  private needsText(course: UserCourse): boolean {
+    if (isCourseLocked(this.context, course)) return false;
+    if (course.storedVersion === null) return true;
+    if (course.storedVersion === course.version) return course.storedCardCount < course.cardCount;
+    // The text of a downloaded version matches its files, so only the user's update replaces it.
+    return course.storedVersion !== this.downloadManager.getDownload(course.id).downloadedVersion;
+  }
+
+  private async runLoad(courseId: string): Promise<void> {
+    this.queuedCourseIds.add(courseId);
+    try {
+      await this.downloadManager.restoration;
+      await this.context.taskQueue.enqueueTask(courseId, async (signal) => {
+        const course = findEnrolledCourse(this.context, courseId);
+        if (course && !signal.aborted && this.needsText(course))
+          await loadCourseText(this.context, course, signal);
+      });
+    } catch (error) {
+      const errorCode = getDownloadErrorCode(error);
+      if (errorCode !== 'interrupted') this.errorCodesByCourseId.set(courseId, errorCode);
+    }
+    this.queuedCourseIds.delete(courseId);
+    this.publishLoadingIds();
+  }
+
+  private publishLoadingIds(): void {
+    const loadingCourses = listEnrolledCourses(this.context).filter(
+      (course) => this.queuedCourseIds.has(course.id) && this.needsText(course),
+    );
+    this.onChange(new Set(loadingCourses.map((course) => course.id)));
+  }
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { catalogEntrySchema } from '@/domain/catalog/catalogEntry';
+import { readPublishedCourse } from '@/functions/src/catalog/catalogDocuments';
+import { importCourse } from '@/functions/src/catalog/importCourse';
+import { publishCourseContent } from '@/functions/src/publishing/publishCourseContent';
+
+import { createCardSources, createCourseSource } from './courseSources';
+import { server } from './server';
+
+async function readCatalogEntry(courseId) {
+  return catalogEntrySchema.parse(await readPublishedCourse(server.firestore, courseId));
+}
+
+/** Imports a publisher course and resolves to its catalog entry. Takes the options of createCourseSource. */
+export async function importTestCourse(options = {}) {
+  const { courseId } = await importCourse(server, createCourseSource(options));
+  return readCatalogEntry(courseId);
+}
+
+/** Publishes a course of 10 cards as another user, and resolves to its catalog entry. */
+export async function publishTestCourse({ userId = randomUUID(), authorName = 'Ola', ...courseFields } = {}) {
+  const { catalogCourseId } = await publishCourseContent(server, {
+    userId,
+    authorName,
+    level: 'A1',
+    course: {
+      id: randomUUID(),
+      title: 'Shared set',
+      description: '',
+      langFrom: 'pl',
+      langTo: 'en',
+      ...courseFields,
+    },
+    cards: createCardSources(10).map(({ key, ...sides }) => ({ ...sides, id: key, example: '', note: '' })),
+  });
+  return readCatalogEntry(catalogCourseId);
+}
