@@ -1,5 +1,6 @@
 import type { UserDatabase } from '@/data/userDatabase';
 
+import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createUserDataStore, type UserDataStore } from './userDataStore';
@@ -8,6 +9,7 @@ import type { UserStoreDependencies } from './userStoreDependencies';
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly downloadsStore: DownloadsStore;
   readonly draftStore: DraftStore;
   readonly playbackStore: PlaybackStore;
 }
@@ -19,6 +21,7 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    downloadsStore: createDownloadsStore(dependencies),
     draftStore: createDraftStore(dependencies),
     playbackStore: createPlaybackStore(dependencies),
   };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CourseDetailScreen } from '@/app/catalog/CourseDetailScreen';
 import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
@@ -21,6 +22,7 @@ export function SignedInNavigator(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CatalogScreen } from '@/app/catalog/CatalogScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { TabBar } from '@/components/TabBar';
 import { Icon } from '@/components/ui/Icon';
@@ -38,6 +39,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={{ ...createTabOptions(t('shell.tabs.home'), 'home'), tabBarBadge: dueCount }}
+      />
+      <Tab.Screen
+        name="Catalog"
+        component={CatalogScreen}
+        options={createTabOptions(t('shell.tabs.catalog'), 'compass')}
       />
     </Tab.Navigator>
   );
