@@ -42,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 24 })}
           {dueCount > 0 && (
             <View style={styles.badge}>
-              <AppText variant="small" color="card" align="center" allowFontScaling={false}>
+              <AppText variant="small" color="card" align="center" numberOfLines={1} allowFontScaling={false}>
                 {dueCount > MAX_BADGE_COUNT ? `${formatNumber(MAX_BADGE_COUNT)}+` : formatNumber(dueCount)}
               </AppText>
             </View>

@@ -14,6 +14,22 @@ export const KEYFRAMES = {
     from: { opacity: 0, transform: [{ scale: 0.94 }] },
     to: { opacity: 1, transform: [{ scale: 1 }] },
   },
+  flipOut: {
+    from: { transform: [{ perspective: 1200 }, { rotateY: '0deg' }] },
+    to: { transform: [{ perspective: 1200 }, { rotateY: '90deg' }] },
+  },
+  flipIn: {
+    from: { transform: [{ perspective: 1200 }, { rotateY: '-90deg' }] },
+    to: { transform: [{ perspective: 1200 }, { rotateY: '0deg' }] },
+  },
+  enterFromRight: {
+    from: { opacity: 0, transform: [{ translateX: 48 }] },
+    to: { opacity: 1, transform: [{ translateX: 0 }] },
+  },
+  enterFromLeft: {
+    from: { opacity: 0, transform: [{ translateX: -48 }] },
+    to: { opacity: 1, transform: [{ translateX: 0 }] },
+  },
   slideIn: {
     from: { opacity: 0, transform: [{ translateY: 160 }] },
     to: { opacity: 1, transform: [{ translateY: 0 }] },

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { RecommendedCourse } from '@/components/RecommendedCourse';
+import { StreakCard } from '@/components/StreakCard';
 import { SyncStatusRow } from '@/components/SyncStatusRow';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,7 +15,6 @@ import { useUserData } from '@/hooks/useUserData';
 import { CoursesInProgress } from './CoursesInProgress';
 import { HomeEmptyState } from './HomeEmptyState';
 import { ReviewCard } from './ReviewCard';
-import { StreakCard } from './StreakCard';
 
 export function HomeScreen(): ReactElement {
   const { t, getLanguageName } = useI18n();
@@ -53,9 +54,13 @@ export function HomeScreen(): ReactElement {
           <Entrance index={2}>
             <CoursesInProgress />
           </Entrance>
+          <RecommendedCourse />
         </>
       ) : (
-        <HomeEmptyState />
+        <>
+          <RecommendedCourse />
+          <HomeEmptyState />
+        </>
       )}
       {!isSyncStatusUrgent && <SyncStatusRow />}
     </Screen>

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { WaveCard } from '@/components/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserData } from '@/hooks/useUserData';
 
 import { EmptyQueueSummary } from './EmptyQueueSummary';
-import { WaveCard } from './WaveCard';
 
 export function ReviewCard(): ReactElement {
   const { t } = useI18n();

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xxl,
     borderRadius: RADIUS.xl,
   },
-  waves: { position: 'absolute', start: 0, end: 0, bottom: 0, height: '36%' },
+  waves: { position: 'absolute', start: 0, end: 0, bottom: 0, height: 44 },
 });
