@@ -16,8 +16,6 @@ import { DuplicateWarning, type DuplicateWarningProps } from './DuplicateWarning
 import { Button } from './ui/Button';
 import { FormTextField } from './ui/FormTextField';
 
-export const EMPTY_CARD_TEXT: CardText = { front: '', back: '', example: '', note: '' };
-
 const FIELDS = {
   front: { maxLength: MAX_CARD_SIDE_LENGTH, languageKey: 'langTo', autoCapitalize: 'none' },
   back: { maxLength: MAX_CARD_SIDE_LENGTH, languageKey: 'langFrom', autoCapitalize: 'none' },

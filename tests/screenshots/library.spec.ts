@@ -1,0 +1,177 @@
+import { expect, test } from '@playwright/test';
+
+import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
+import { DAY_MS } from '@/domain/localDate';
+import { installFakeVoices } from '@/tests/support/browser/installFakeVoices';
+import { openSignedInApp } from '@/tests/support/browser/openApp';
+import { importTestCourse } from '@/tests/support/catalog';
+import { createCourse } from '@/tests/support/createCourse';
+import { createSchedule } from '@/tests/support/syncFixtures';
+
+import { captureScreen, t } from './captureScreen';
+
+function scheduleIn(dayCount, fields = {}) {
+  return { schedule: createSchedule({ dueAt: Date.now() + dayCount * DAY_MS, ...fields }) };
+}
+
+const KITCHEN_ROWS = [
+  ['la cuchara', 'spoon', scheduleIn(12)],
+  [
+    'la sartén',
+    'frying pan',
+    {
+      ...scheduleIn(-1, { state: 'learning', lapses: 9, repetitions: 0, intervalDays: 1, easiness: 1.3 }),
+      example: 'Calienta el aceite en la sartén.',
+      note: 'Often masculine in Latin America.',
+    },
+  ],
+  ['el tenedor', 'fork', scheduleIn(1)],
+  ['el azúcar', 'sugar', scheduleIn(-2)],
+  ['el fregadero', 'kitchen sink', { isSuspended: true }],
+  [
+    '¿Me pasas la sal, por favor? Creo que a esta sopa le falta un poco.',
+    'Can you pass me the salt, please? I think this soup needs a little more.',
+  ],
+  ['hervir', 'to boil', scheduleIn(400)],
+  ['el horno', 'oven'],
+  ['la nevera', 'fridge'],
+  ['el cuchillo', 'knife'],
+];
+
+function createKitchen({ database }) {
+  return createCourse(database, KITCHEN_ROWS, { description: 'Words for cooking with my flatmates.' });
+}
+
+async function pressButton(page, name) {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function chooseMenuItem(page, name) {
+  const item = page.getByRole('dialog').getByRole('button', { name });
+  await item.click();
+  await expect(page.locator('[role=dialog] button', { hasText: name })).toHaveCount(0);
+}
+
+async function openMyCourses(page, prepare) {
+  await openSignedInApp(page, { prepare });
+  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+}
+
+async function openBrowser(page, title) {
+  await pressButton(page, t('courseEditor.optionsFor', { name: title }));
+  await chooseMenuItem(page, t('courseEditor.actions.browse'));
+}
+
+test('a new set', async ({ page }) => {
+  await openMyCourses(page);
+  await captureScreen(page, 'my-courses-empty');
+  await pressButton(page, t('myCourses.createSet'));
+  await pressButton(page, t('courseEditor.course.create'));
+  await captureScreen(page, 'editor-new-invalid');
+  await page.getByTestId('course-title-input').fill('Kitchen');
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await captureScreen(page, 'my-courses-draft');
+  await pressButton(page, t('myCourses.resumeDraft'));
+  await captureScreen(page, 'editor-new-draft');
+
+  await pressButton(page, t('courseEditor.course.create'));
+  await page.getByTestId('card-front-input').fill('la cuchara');
+  await captureScreen(page, 'editor-add-first');
+  await pressButton(page, t('common.close'));
+  await captureScreen(page, 'editor-discard');
+  await pressButton(page, t('common.discard'));
+  await expect(page.getByTestId('card-front-input')).toHaveCount(0);
+  await captureScreen(page, 'editor-empty');
+});
+
+test('the editor', async ({ page }) => {
+  await openMyCourses(page, createKitchen);
+  await page.getByTestId('own-course').getByText('Kitchen').click();
+  await expect(page.getByTestId('card-row').first()).toBeAttached();
+  await captureScreen(page, 'editor');
+
+  await pressButton(page, t('common.moreOptions'));
+  await captureScreen(page, 'editor-menu');
+  await chooseMenuItem(page, t('courseEditor.actions.delete'));
+  await captureScreen(page, 'editor-delete');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.moreOptions'));
+  await chooseMenuItem(page, t('courseEditor.course.edit'));
+  await captureScreen(page, 'editor-details');
+  await pressButton(page, t('common.close'));
+
+  await page.getByText('la sartén').click();
+  await captureScreen(page, 'editor-card');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('courseEditor.optionsFor', { name: 'la sartén' }));
+  await captureScreen(page, 'editor-card-menu');
+  await chooseMenuItem(page, t('courseEditor.card.move'));
+  await pressButton(page, t('courseEditor.move.down'));
+  await pressButton(page, t('courseEditor.move.down'));
+  await captureScreen(page, 'editor-reorder');
+  await pressButton(page, t('common.done'));
+
+  await pressButton(page, t('courseEditor.entry.title'));
+  await page.getByTestId('card-front-input').fill('la olla');
+  await page.getByTestId('card-back-input').fill('pot');
+  await page.getByTestId('save-card').click();
+  await page.getByTestId('card-front-input').fill('El horno');
+  await expect(page.getByTestId('duplicate-warning')).toBeAttached();
+  await captureScreen(page, 'editor-add-duplicate');
+});
+
+test('the card browser', async ({ page }) => {
+  await installFakeVoices(page);
+  await openMyCourses(page, createKitchen);
+  await openBrowser(page, 'Kitchen');
+  await expect(page.getByTestId('card-row').first()).toBeAttached();
+  await captureScreen(page, 'browser');
+  await page.getByText('la sartén', { exact: true }).click();
+  await captureScreen(page, 'browser-card');
+  await pressButton(page, t('common.close'));
+
+  await pressButton(page, t('cardBrowser.select'));
+  await page.getByRole('checkbox', { name: 'el fregadero' }).click();
+  await page.getByRole('checkbox', { name: 'la sartén' }).click();
+  await captureScreen(page, 'browser-selection');
+  await pressButton(page, t('cardBrowser.actions.suspend'));
+  await page.getByLabel(t('cardBrowser.search')).fill('paella');
+  await expect(page.getByText(t('cardBrowser.noMatch.title'))).toBeAttached();
+  await captureScreen(page, 'browser-no-match');
+});
+
+test('enrolled, downloaded and locked courses', async ({ page, context }) => {
+  const languages = { langFrom: 'en', langTo: 'es' };
+  const entries = await Promise.all([
+    importTestCourse({ ...languages, title: 'Business Spanish', cardCount: 20, premium: true }),
+    importTestCourse({ ...languages, title: 'Spanish for travel', cardCount: 4 }),
+  ]);
+  await openMyCourses(page, async ({ database }) => {
+    await createKitchen({ database });
+    for (const entry of entries) {
+      await database.enrollInCourse(toCourseMetadata(entry));
+    }
+  });
+  await captureScreen(page, 'my-courses');
+  await pressButton(page, t('courseEditor.optionsFor', { name: 'Business Spanish' }));
+  await captureScreen(page, 'my-courses-menu');
+  await pressButton(page, t('common.close'));
+
+  await page
+    .getByTestId('enrolled-course')
+    .filter({ hasText: 'Spanish for travel' })
+    .getByTestId('download-course')
+    .click();
+  await pressButton(page, t('myCourses.sections.enrolled.title'));
+  await expect(page.getByTestId('downloaded-course').getByTestId('download-state-ready')).toBeAttached();
+  await captureScreen(page, 'my-courses-downloaded');
+
+  await page.clock.install({ time: Date.now() + 4 * DAY_MS });
+  await page.reload();
+  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+  await context.setOffline(true);
+  await expect(page.getByText(t('myCourses.offline'))).toBeAttached();
+  await captureScreen(page, 'my-courses-locked-offline');
+  await openBrowser(page, 'Business Spanish');
+  await captureScreen(page, 'browser-locked');
+});

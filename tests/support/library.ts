@@ -1,0 +1,23 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openTab, pressButton } from './launchApp';
+
+export async function pressRole(role, name) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
+export async function chooseCourseAction(title, actionName) {
+  await openTab('My courses');
+  await pressButton(`Options for “${title}”`);
+  await pressButton(actionName);
+}
+
+/** Waits until the editor or the browser lists exactly these cards, in this order. */
+export function expectListedFronts(expectedFronts) {
+  return waitFor(() =>
+    expect(screen.queryAllByTestId('card-row-front').map((text) => text.props.children)).toEqual(
+      expectedFronts,
+    ),
+  );
+}
