@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { CardBrowserScreen } from '@/app/cardBrowser/CardBrowserScreen';
 import { CourseDetailScreen } from '@/app/catalog/CourseDetailScreen';
+import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
 import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
@@ -23,6 +25,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
+          <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
+          <Stack.Screen name="CardBrowser" component={CardBrowserScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CatalogScreen } from '@/app/catalog/CatalogScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { MyCoursesScreen } from '@/app/myCourses/MyCoursesScreen';
 import { TabBar } from '@/components/TabBar';
 import { Icon } from '@/components/ui/Icon';
 import { useI18n } from '@/contexts/I18nContext';
@@ -44,6 +45,11 @@ export function TabNavigator(): ReactElement {
         name="Catalog"
         component={CatalogScreen}
         options={createTabOptions(t('shell.tabs.catalog'), 'compass')}
+      />
+      <Tab.Screen
+        name="MyCourses"
+        component={MyCoursesScreen}
+        options={createTabOptions(t('shell.tabs.myCourses'), 'albums')}
       />
     </Tab.Navigator>
   );
