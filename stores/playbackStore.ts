@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectVoiceLanguage } from '@/domain/voices';
 import type { PlaybackOptions } from '@/services/audioPlayer';
+import type { Services } from '@/services/services';
 
 import type { UserStoreDependencies } from './userStoreDependencies';
 
@@ -35,11 +36,15 @@ export function isSoundActive({ activeSound }: PlaybackState, { text, lang }: So
   return activeSound?.text === text && activeSound.lang === lang;
 }
 
+interface PlaybackDependencies extends Pick<UserStoreDependencies, 'preferencesStore' | 'disposeSignal'> {
+  readonly services: Pick<Services, 'audioPlayer' | 'textToSpeech'>;
+}
+
 export function createPlaybackStore({
   services: { audioPlayer, textToSpeech },
   preferencesStore,
   disposeSignal,
-}: UserStoreDependencies): PlaybackStore {
+}: PlaybackDependencies): PlaybackStore {
   let activeController: AbortController | null = null;
 
   async function playRecordingOrSpeech({ text, lang, uri }: Sound, options: PlaybackOptions): Promise<void> {

@@ -2,7 +2,12 @@ import type { StorageErrorCode } from '@/data/userDatabaseError';
 import type { Card } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';
 import type { Grade, Schedule } from '@/domain/scheduler';
-import type { EntryKind, QueueStep, SessionQueue } from '@/domain/studySession/sessionQueue';
+import {
+  type EntryKind,
+  getQueueLength,
+  type QueueStep,
+  type SessionQueue,
+} from '@/domain/studySession/sessionQueue';
 import type { SessionTotals } from '@/domain/studySession/sessionTotals';
 
 export interface StudyCard {
@@ -14,10 +19,13 @@ export interface StudyCard {
   readonly choices: readonly Card[];
 }
 
+export type WriteFailureCode = 'grade_not_stored' | 'change_not_stored';
+
 export type StudyNotice =
+  | { readonly code: 'course_locked' }
   /** The card on screen left the queue because of a change on another device. */
   | { readonly code: 'card_deleted' | 'card_not_due' }
-  | { readonly code: 'grade_not_stored' | 'change_not_stored'; readonly errorCode: StorageErrorCode };
+  | { readonly code: WriteFailureCode; readonly errorCode: StorageErrorCode };
 
 /** What undo restores. */
 export interface StudyProgress {
@@ -71,4 +79,14 @@ export interface StudyState extends StudyProgress, CardPresentation {
   readonly canUndo: boolean;
   readonly videoOptions: VideoOptions;
   readonly actions: StudyActions;
+}
+
+/** Completed and remaining cards. A failed card stays among the remaining ones, so it counts once. */
+export function getSessionLength({ queue, totals }: StudyProgress): number {
+  return totals.completedCount + getQueueLength(queue);
+}
+
+/** From 1 to `getSessionLength`. */
+export function getSessionPosition({ queue, totals }: StudyProgress): number {
+  return totals.completedCount + queue.currentIndex + 1;
 }

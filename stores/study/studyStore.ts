@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { StudyQueueOptions } from '@/data/userDatabase';
 import { UserDatabaseError } from '@/data/userDatabaseError';
-import { MINUTE_MS } from '@/domain/localDate';
+import { MAX_ELAPSED_MS } from '@/domain/reviewLog';
 import { type Grade, isPassingGrade } from '@/domain/scheduler';
 import { getChoiceGrade } from '@/domain/studySession/imageChoices';
 import {
@@ -13,19 +13,25 @@ import {
   moveInQueue,
   removeCurrentEntry,
   requeueCurrentEntry,
+  type SessionQueue,
 } from '@/domain/studySession/sessionQueue';
 import { addSessionReview, EMPTY_SESSION_TOTALS } from '@/domain/studySession/sessionTotals';
 import type { CancelTimer } from '@/services/clock';
 import type { UserDataStore } from '@/stores/userDataStore';
 
 import { type LoadedCard, StudyCardSource, type StudyCardSourceDependencies } from './StudyCardSource';
-import type { CardPresentation, StudyActions, StudyCard, StudyProgress, StudyState } from './studyState';
+import type {
+  CardPresentation,
+  StudyActions,
+  StudyCard,
+  StudyProgress,
+  StudyState,
+  WriteFailureCode,
+} from './studyState';
 
 const BREAK_INTERVAL_REVIEWS = 25;
 export const TRANSITION_MS = 300;
 export const CHOICE_FEEDBACK_MS = { correct: 1800, incorrect: 2800 } as const;
-/** A card that was left on screen counts as this much study time. */
-const MAX_REVIEW_ELAPSED_MS = MINUTE_MS;
 
 const INITIAL_PRESENTATION: CardPresentation = {
   isAnswerShown: false,
@@ -85,11 +91,17 @@ export function createStudyStore(
     }
   }
 
+  function getLockNotice(queue: SessionQueue): Partial<CardPresentation> {
+    const isNewlyLocked = queue.lockedEntries.length > store.getState().queue.lockedEntries.length;
+    return isNewlyLocked ? { notice: { code: 'course_locked' } } : {};
+  }
+
   function presentCard({ queue, currentCard }: LoadedCard, changes: Partial<StudyState>): void {
     if (currentCard) cardShownAt = clock.getTime();
     store.setState(({ presentationId }) => ({
       ...INITIAL_PRESENTATION,
       ...changes,
+      ...getLockNotice(queue),
       status: 'ready',
       queue,
       currentCard,
@@ -116,14 +128,17 @@ export function createStudyStore(
       const notice = shownCard && !isBreakOffered && removalReason ? { code: removalReason } : null;
       presentCard(loadedCard, { notice, isBreakOffered });
     } else if (currentCard && shownCard) {
-      store.setState({ queue, currentCard: { ...currentCard, choices: shownCard.choices } });
+      // An unchanged card keeps its identity, because a new one would restart its audio or video.
+      const card = shallow(currentCard.card, shownCard.card) ? shownCard.card : currentCard.card;
+      store.setState({
+        queue,
+        currentCard: { ...currentCard, card, choices: shownCard.choices },
+        ...getLockNotice(queue),
+      });
     }
   }
 
-  async function handleWriteError(
-    error: unknown,
-    code: 'grade_not_stored' | 'change_not_stored',
-  ): Promise<void> {
+  async function handleWriteError(error: unknown, code: WriteFailureCode): Promise<void> {
     const errorCode = error instanceof UserDatabaseError ? error.code : null;
     if (errorCode === 'not_found' || errorCode === 'course_locked') return refreshCard();
     const hasOwnMessage = errorCode === 'storage_full' || errorCode === 'corrupt_data';
@@ -133,7 +148,7 @@ export function createStudyStore(
   /** Drops `action` if another is pending, or if a refresh replaces the card before the action's turn. */
   async function runAction(
     action: (state: StudyState) => Promise<void>,
-    failureCode: 'grade_not_stored' | 'change_not_stored' = 'change_not_stored',
+    failureCode: WriteFailureCode = 'change_not_stored',
   ): Promise<void> {
     if (isActionPending) return;
     isActionPending = true;
@@ -153,7 +168,7 @@ export function createStudyStore(
 
   async function storeGrade({ card, kind }: StudyCard, grade: Grade): Promise<StudyProgress> {
     const now = clock.getTime();
-    const elapsedMs = Math.min(Math.max(0, now - (cardShownAt ?? now)), MAX_REVIEW_ELAPSED_MS);
+    const elapsedMs = Math.min(Math.max(0, now - (cardShownAt ?? now)), MAX_ELAPSED_MS);
     const receipt = await database.gradeCard({ courseId: card.courseId, cardId: card.id, grade, elapsedMs });
     pushUndoEntry(() => database.undoReview(receipt));
     const { queue, totals } = store.getState();
@@ -239,10 +254,7 @@ export function createStudyStore(
       runAction(async () => {
         const undoEntry = undoStack.at(-1);
         if (!undoEntry) return;
-        await undoEntry.revertChange().catch((error: unknown) => {
-          // A deleted card has nothing to revert, and must not block the entries before it.
-          if (!(error instanceof UserDatabaseError && error.code === 'not_found')) throw error;
-        });
+        await undoEntry.revertChange();
         undoStack.pop();
         await advanceTo(undoEntry, { isAnswerShown: undoEntry.isAnswerShown, entryStep: -1 });
       }),

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+
+import type { CardSide } from './cardSides';
+
+/** The largest variant whose limits the text meets. `maxWordLength` keeps a word on one line. */
+const TEXT_SIZES: readonly { variant: TextVariant; maxLength: number; maxWordLength: number }[] = [
+  { variant: 'display', maxLength: 24, maxWordLength: 12 },
+  { variant: 'title', maxLength: 60, maxWordLength: 16 },
+  { variant: 'heading', maxLength: 140, maxWordLength: Infinity },
+];
+const MAX_CENTERED_LENGTH = 140;
+
+/** A short word with Han characters, whose strokes need a larger size than letters do. */
+const SHORT_HAN_WORD_PATTERN = /^(?=.*\p{Script=Han}).{1,4}$/u;
+
+function selectTextVariant(text: string): TextVariant {
+  const longestWordLength = Math.max(...text.split(/\s/).map((word) => word.length));
+  const size = TEXT_SIZES.find(
+    ({ maxLength, maxWordLength }) => text.length <= maxLength && longestWordLength <= maxWordLength,
+  );
+  return size?.variant ?? 'subheading';
+}
+
+type CardSideTextProps = CardSide & {
+  /** For the prompt when it is repeated above the answer. */
+  isCompact?: boolean;
+  testID?: string;
+};
+
+export function CardSideText({
+  text,
+  lang,
+  phoneticReading,
+  isCompact = false,
+  testID,
+}: CardSideTextProps): ReactElement {
+  const isParagraph = text.length > MAX_CENTERED_LENGTH;
+  const compactVariant = isParagraph ? 'caption' : 'subheading';
+  const align = isParagraph ? undefined : 'center';
+
+  return (
+    <View style={styles.side}>
+      <AppText
+        testID={testID}
+        lang={lang}
+        variant={isCompact ? compactVariant : selectTextVariant(text)}
+        align={align}
+        style={SHORT_HAN_WORD_PATTERN.test(text) && (isCompact ? styles.compactHanWord : styles.hanWord)}
+      >
+        {text}
+      </AppText>
+      {!!phoneticReading && (
+        <AppText lang={lang} color="textMuted" align={align} style={styles.phoneticReading}>
+          {phoneticReading}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { gap: SPACING.xs },
+  hanWord: { fontSize: 56, lineHeight: 72 },
+  compactHanWord: { fontSize: 34, lineHeight: 44 },
+  // A reading is a romanization or kana, even for a right-to-left language.
+  phoneticReading: { direction: 'ltr', writingDirection: 'ltr' },
+});

@@ -1,0 +1,30 @@
+import { hasGap } from '@/domain/catalog/media';
+import type { Sound } from '@/stores/playbackStore';
+import type { StudyCard } from '@/stores/study/studyState';
+
+export type CardSide = { text: string; lang: string; phoneticReading?: string };
+
+export function getFrontSide({ card, course }: StudyCard): CardSide {
+  return { text: card.front, lang: course.langTo, phoneticReading: card.phoneticReading };
+}
+
+export function getBackSide({ card, course }: StudyCard): CardSide {
+  return { text: card.back, lang: course.langFrom };
+}
+
+/** An image card asks for its word, which is the front. */
+export function isFrontThePrompt({ course }: StudyCard): boolean {
+  return course.cardKind !== 'image' && !course.isReversed;
+}
+
+/** Returns null while the sound would reveal the answer. The recording of a front with a gap fills the gap. */
+export function getCardSound(
+  studyCard: StudyCard,
+  audioUri: string | null,
+  isAnswerShown: boolean,
+): Sound | null {
+  const { card, course } = studyCard;
+  if (!isAnswerShown && (!isFrontThePrompt(studyCard) || hasGap(card.front))) return null;
+  // A device's voice would read out each underscore.
+  return { text: card.front.replace(/_{2,}/g, '…'), lang: course.langTo, uri: audioUri };
+}

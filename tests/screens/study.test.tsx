@@ -1,0 +1,240 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { DAY_MS } from '@/domain/localDate';
+import {
+  advanceTime,
+  enterText,
+  launchSignedInApp,
+  pressButton,
+  restartApp,
+  setAppState,
+} from '@/tests/support/launchApp';
+import { readCollection } from '@/tests/support/server';
+import { gradeCurrentCard, pressGrade, showAnswer, waitForPrompt } from '@/tests/support/study';
+import { addCourse, COURSE_FIELDS, createSchedule } from '@/tests/support/syncFixtures';
+
+async function launchStudySession(cardCount, { getCardOverrides = undefined, time = undefined } = {}) {
+  const app = await launchSignedInApp({
+    time,
+    prepare: ({ database }) => addCourse(database, cardCount, getCardOverrides),
+  });
+  await pressButton('Review now');
+  await screen.findByTestId('card-prompt');
+  return app;
+}
+
+function waitForServerDocuments(userId, collection, expectedDocuments) {
+  return waitFor(async () =>
+    expect(await readCollection(`users/${userId}/${collection}`)).toMatchObject(expectedDocuments),
+  );
+}
+
+function swipeCard(translationX) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('card-swipe'), [
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX, velocityX: 0 },
+    ]),
+  );
+}
+
+describe('scheduling', () => {
+  test('grade 5 on two different days gives intervals of 1 and 6 days and an easiness of 2.7', async () => {
+    const { device, userId } = await launchStudySession(1, { time: Date.now() - 2 * DAY_MS });
+    await gradeCurrentCard(device, 5);
+    await pressButton('Done');
+    await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays: 1 }]);
+
+    await advanceTime(device, DAY_MS);
+    await pressButton('Review now');
+    await gradeCurrentCard(device, 5);
+    await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays: 6, easiness: 2.7 }]);
+  });
+
+  test('grade 2 resets the repetitions, adds a lapse and repeats the card in the same session', async () => {
+    const { device, userId } = await launchStudySession(2, {
+      getCardOverrides: (index) =>
+        index === 0 ? { schedule: createSchedule({ repetitions: 3, lapses: 1 }) } : {},
+    });
+    await gradeCurrentCard(device, 2);
+    await setAppState('background');
+    await waitForServerDocuments(userId, 'reviewItems', [{ repetitions: 0, lapses: 2, state: 'learning' }]);
+
+    await setAppState('active');
+    await waitForPrompt('front 1');
+    await gradeCurrentCard(device, 4);
+    await waitForPrompt('front 0');
+    await gradeCurrentCard(device, 4);
+    expect(screen.getByLabelText('Needed another try: 1')).toBeOnTheScreen();
+  });
+
+  test('grade 4 on three due dates, with a restart after each, gives intervals of 1, 6 and 15 days', async () => {
+    const { device, userId } = await launchStudySession(1, { time: Date.now() - 30 * DAY_MS });
+    for (const intervalDays of [1, 6, 15]) {
+      await showAnswer(device);
+      await pressButton(new RegExp(`^4 Good. Comes back in ${intervalDays} day`));
+      await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays }]);
+      device.clock.setTime(device.clock.getTime() + intervalDays * DAY_MS);
+      await restartApp(device);
+      expect(await screen.findByLabelText('Due for review: 1')).toBeOnTheScreen();
+      await pressButton('Review now');
+    }
+  });
+
+  test('a card graded late in the evening can be reviewed early the next morning', async () => {
+    const { device, userId } = await launchStudySession(1, { time: Date.parse('2026-03-02T22:15:00Z') });
+    await gradeCurrentCard(device, 4);
+    await pressButton('Done');
+    device.clock.setTime(Date.parse('2026-03-03T07:30:00Z'));
+    await setAppState('active');
+
+    expect(await screen.findByText('1 more due later today')).toBeOnTheScreen();
+    await pressButton('Review now');
+    await gradeCurrentCard(device, 4);
+    await waitForServerDocuments(userId, 'reviewItems', [{ repetitions: 2 }]);
+  });
+
+  test('the 12 cards that fall due while the app is in the background are on Home and in the queue', async () => {
+    const dueAt = Date.now();
+    const { device } = await launchSignedInApp({
+      time: dueAt - DAY_MS,
+      prepare: ({ database }) => addCourse(database, 12, () => ({ schedule: createSchedule({ dueAt }) })),
+    });
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+    await setAppState('background');
+    device.clock.setTime(dueAt);
+    await setAppState('active');
+
+    expect(await screen.findByLabelText('Due for review: 12')).toBeOnTheScreen();
+    await pressButton('Review now');
+    expect(await screen.findByText('Card 1 of 12')).toBeOnTheScreen();
+  });
+});
+
+describe('grading', () => {
+  test('a second tap 80 ms after "Show answer" records no grade', async () => {
+    const { device } = await launchStudySession(2);
+    await pressButton('Show answer');
+    await advanceTime(device, 80);
+    await pressGrade(4);
+    await advanceTime(device, 1000);
+
+    expect(screen.getByTestId('card-answer')).toHaveTextContent('back 0');
+    await pressButton('Close');
+    expect(await screen.findByLabelText('New cards: 2')).toBeOnTheScreen();
+  });
+
+  test('three taps on a grade during a 500 ms write record one log and advance by one card', async () => {
+    const { device, userId } = await launchStudySession(3);
+    await showAnswer(device);
+    const { keyValueStorage, clock } = device;
+    const writeDelay = new Promise<void>((resolve) => clock.startTimer(resolve, 500));
+    const setItem = keyValueStorage.setItem.bind(keyValueStorage);
+    keyValueStorage.setItem = (key, value) => writeDelay.then(() => setItem(key, value));
+
+    for (let tapCount = 0; tapCount < 3; tapCount++) {
+      await pressGrade(4);
+      await advanceTime(device, 160);
+    }
+    expect(screen.getByText('Card 1 of 3')).toBeOnTheScreen();
+    await advanceTime(device, 20);
+    expect(await screen.findByText('Card 2 of 3')).toBeOnTheScreen();
+    await pressButton('Close');
+    await waitForServerDocuments(userId, 'reviewLogs', [{ grade: 4 }]);
+  });
+
+  test('a full disk is reported, and the grade can be given again', async () => {
+    const { device } = await launchStudySession(2);
+    await showAnswer(device);
+    device.keyValueStorage.capacityBytes = 0;
+    await pressGrade(4);
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /This answer wasn’t saved.*Free up some space/,
+    );
+
+    device.keyValueStorage.capacityBytes = Infinity;
+    await pressGrade(4);
+    await waitForPrompt('front 1');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('undo returns from the summary to the last card', async () => {
+    const { device } = await launchStudySession(1);
+    await gradeCurrentCard(device, 5);
+    await pressButton('Undo');
+    expect(await screen.findByTestId('card-answer')).toHaveTextContent('back 0');
+  });
+
+  test('a grade renders nothing outside the study screen, and the due badge is current afterwards', async () => {
+    // A component that renders again gives new props objects to the elements that it returns.
+    function listPropsOutsideStudyScreen(element) {
+      if (typeof element === 'string' || element.props.route?.name === 'Study') return [];
+      return [element.props, ...element.children.flatMap(listPropsOutsideStudyScreen)];
+    }
+    const { device } = await launchStudySession(3, {
+      getCardOverrides: () => ({ schedule: createSchedule() }),
+    });
+    const propsBefore = new Set(listPropsOutsideStudyScreen(screen.UNSAFE_root));
+
+    await gradeCurrentCard(device, 4);
+    const propsAfter = listPropsOutsideStudyScreen(screen.UNSAFE_root);
+    expect(propsAfter.some((props) => props.testID === 'home-screen')).toBe(true);
+    expect(propsAfter.filter((props) => !propsBefore.has(props)).map(Object.keys)).toEqual([]);
+
+    await pressButton('Close');
+    expect(await screen.findByRole('tab', { name: 'Home, 2 cards due' })).toBeOnTheScreen();
+  });
+});
+
+describe('the card', () => {
+  test('moves with swipes and arrows', async () => {
+    await launchStudySession(3);
+    await swipeCard(-200);
+    await waitForPrompt('front 1');
+    await pressButton('Next card');
+    await waitForPrompt('front 2');
+    await swipeCard(200);
+    await waitForPrompt('front 1');
+    await pressButton('Previous card');
+    await waitForPrompt('front 0');
+    expect(screen.getByRole('button', { name: 'Previous card' })).toBeDisabled();
+  });
+
+  test('lays out each side in the direction of its own language', async () => {
+    const { device } = await launchSignedInApp({
+      prepare: async ({ database }) => {
+        const courseId = await database.createCourse({ ...COURSE_FIELDS, langTo: 'ar' });
+        await database.addCard(courseId, { front: 'صباح الخير!', back: 'Good morning!' });
+      },
+    });
+    await pressButton('Review now');
+    await showAnswer(device);
+    expect(screen.getByText('صباح الخير!')).toHaveStyle({ direction: 'rtl', writingDirection: 'rtl' });
+    expect(screen.getByText('Good morning!')).toHaveStyle({ direction: 'ltr', writingDirection: 'ltr' });
+  });
+
+  test('shows an edit at once, with its answer still shown', async () => {
+    const { device } = await launchStudySession(2);
+    await showAnswer(device);
+    await pressButton('Edit card');
+    await enterText('Back (English)', 'spoon');
+    await pressButton('Save');
+    await waitFor(() => expect(screen.getByTestId('card-answer')).toHaveTextContent('spoon'));
+  });
+
+  test('back to front, asks with the back and speaks the front only with the answer', async () => {
+    const { device } = await launchStudySession(2);
+    await pressButton('More options');
+    await pressButton(/^Study back to front/);
+    await waitForPrompt('back 0');
+    await pressButton('Next card');
+    await waitForPrompt('back 1');
+    expect(screen.queryByRole('button', { name: 'Play audio' })).toBeNull();
+    expect(device.textToSpeech.playbacks).toMatchObject([{ text: 'front 0', status: 'stopped' }]);
+
+    await showAnswer(device);
+    expect(device.textToSpeech.playbacks.at(-1)).toMatchObject({ text: 'front 1', status: 'playing' });
+  });
+});

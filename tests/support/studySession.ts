@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { openUserDatabase } from '@/data/openUserDatabase';
+import { FakeClock } from '@/dev/fakes/FakeClock';
+import { FakeFileStorage } from '@/dev/fakes/FakeFileStorage';
+import { FakeKeyValueStorage } from '@/dev/fakes/FakeKeyValueStorage';
+import { FakeSyncBackend } from '@/dev/fakes/FakeSyncBackend';
+import { createStudyStore, TRANSITION_MS } from '@/stores/study/studyStore';
+import { createUserDataStore } from '@/stores/userDataStore';
+
+import { CATALOG_COURSE, START_TIME } from './syncFixtures';
+
+const USER_ID = 'user-1';
+
+/** The fakes do no I/O, so every pending promise has settled after one turn of the event loop. */
+export function flushPromises() {
+  return setImmediate();
+}
+
+/** Opens a synced database on in-memory storage. Pass another device's `syncBackend` to share its account. */
+export async function openStudyDevice(syncBackend = new FakeSyncBackend(() => START_TIME)) {
+  const device = {
+    userId: USER_ID,
+    clock: new FakeClock(START_TIME),
+    keyValueStorage: new FakeKeyValueStorage(),
+    fileStorage: new FakeFileStorage(),
+    createUuid: randomUUID,
+    syncBackend,
+  };
+  const database = await openUserDatabase(device);
+  await database.sync();
+  return { ...device, database, account: syncBackend.getAccount(USER_ID) };
+}
+
+export async function addCatalogCourse(database, overrides = {}) {
+  const course = { ...CATALOG_COURSE, ...overrides };
+  const cards = Array.from({ length: course.cardCount }, (_, index) => ({
+    id: `catalog-card-${index}`,
+    position: index,
+    front: `word ${index}`,
+    back: `meaning ${index}`,
+    example: '',
+    note: '',
+    imageId: `image-${index}`,
+  }));
+  await database.enrollInCourse(course);
+  await database.replaceCatalogCards({ courseId: course.id, version: course.version, cards });
+  return course.id;
+}
+
+export async function startStudySession({ database, clock }, options = {}) {
+  const userDataStore = createUserDataStore(database, clock, new AbortController().signal);
+  const store = createStudyStore({ database, clock, userDataStore, getRandomNumber: () => 0 }, options);
+  const { actions } = store.getState();
+  const endSession = actions.startSession();
+  await flushPromises();
+
+  function getFront() {
+    return store.getState().currentCard?.card.front ?? null;
+  }
+
+  function showAnswer() {
+    actions.showAnswer();
+    clock.advanceTime(TRANSITION_MS);
+  }
+
+  /** Resolves to the fronts of the graded cards. */
+  async function gradeCards(grades) {
+    const fronts = [];
+    for (const grade of grades) {
+      fronts.push(getFront());
+      showAnswer();
+      await actions.gradeCard(grade);
+      clock.advanceTime(TRANSITION_MS);
+    }
+    return fronts;
+  }
+
+  return { getState: store.getState, actions, endSession, getFront, showAnswer, gradeCards };
+}
