@@ -6,10 +6,11 @@ import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
 import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
+import { StudyScreen } from '@/app/study/StudyScreen';
 import { useUserData } from '@/hooks/useUserData';
 
 import { renderScreenLayout } from './ScreenErrorBoundary';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { MODAL_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
@@ -27,6 +28,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
           <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
           <Stack.Screen name="CardBrowser" component={CardBrowserScreen} />
+          <Stack.Screen name="Study" component={StudyScreen} options={MODAL_OPTIONS} />
         </>
       )}
     </Stack.Navigator>

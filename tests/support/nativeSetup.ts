@@ -20,3 +20,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createLayout(100),
   };
 });
+
+jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
