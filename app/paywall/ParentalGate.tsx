@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { PageHeading } from '@/components/ui/PageHeading';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useI18n } from '@/contexts/I18nContext';
+import { createGateQuestion, isCorrectGateAnswer } from '@/domain/billing/parentalGate';
+
+export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
+  const { t } = useI18n();
+  const [question, setQuestion] = useState(() => createGateQuestion(Math.random));
+  const [answer, setAnswer] = useState('');
+  const [wasAnswerWrong, setWasAnswerWrong] = useState(false);
+  const isAnswerEmpty = answer.trim() === '';
+
+  function submitAnswer(): void {
+    if (isAnswerEmpty) return;
+    if (isCorrectGateAnswer(question, answer)) return onPass();
+    setQuestion(createGateQuestion(Math.random));
+    setAnswer('');
+    setWasAnswerWrong(true);
+  }
+
+  return (
+    <Screen
+      testID="parental-gate"
+      leading="close"
+      footer={<Button label={t('common.continue')} isDisabled={isAnswerEmpty} onPress={submitAnswer} />}
+    >
+      <IconTile icon="people" size={64} />
+      <PageHeading title={t('paywall.gate.title')} message={t('paywall.gate.message')} />
+      <TextField
+        testID="gate-answer"
+        label={t('paywall.gate.question', { first: question.firstFactor, second: question.secondFactor })}
+        error={wasAnswerWrong && isAnswerEmpty ? t('paywall.gate.wrongAnswer') : undefined}
+        value={answer}
+        onChangeText={setAnswer}
+        onSubmitEditing={submitAnswer}
+        inputMode="numeric"
+        autoComplete="off"
+        maxLength={4}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PaywallTrigger } from '@/app/navigation/routes';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { WaveCard } from '@/components/WaveCard';
+import { SPACING } from '@/constants/layout';
+import { useI18n } from '@/contexts/I18nContext';
+import { createAccessContext, hasCourseAccess } from '@/domain/access';
+import type { CourseMetadata } from '@/domain/course';
+import { useUserData } from '@/hooks/useUserData';
+
+const BENEFITS = ['courses', 'ai', 'offline'] as const;
+
+type PaywallHeaderProps = { trigger: PaywallTrigger; course?: CourseMetadata };
+
+export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactElement {
+  const { t } = useI18n();
+  const heading = useUserData((data) => {
+    if (trigger !== 'locked_course') return trigger;
+    if (!course) return 'settings';
+    return hasCourseAccess(course, createAccessContext(data, data.now)) ? 'open_course' : 'locked_course';
+  });
+
+  return (
+    <>
+      <WaveCard>
+        <View style={styles.row}>
+          <Icon name="diamond" size={20} color="accent" />
+          <AppText variant="label" style={styles.label}>
+            {t('paywall.productName')}
+          </AppText>
+        </View>
+        <View style={styles.heading}>
+          <AppText accessibilityRole="header" variant="title">
+            {t(`paywall.headings.${heading}.title`)}
+          </AppText>
+          <AppText>{t(`paywall.headings.${heading}.message`, { course: course?.title ?? '' })}</AppText>
+        </View>
+      </WaveCard>
+      <View style={styles.benefits}>
+        {BENEFITS.map((benefit) => (
+          <View key={benefit} style={styles.row}>
+            <Icon name="checkmark-circle" color="accent" />
+            <AppText style={styles.label}>{t(`paywall.benefits.${benefit}`)}</AppText>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+  benefits: { gap: SPACING.sm, padding: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});
