@@ -43,8 +43,8 @@ export function NoCardsState({ course, onClearFilters }: NoCardsStateProps): Rea
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
-      title={t('cardBrowser.notStored')}
-      message={t('common.offline.message')}
+      title={t('study.empty.notStoredTitle')}
+      message={t('study.empty.notStoredMessage')}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: loadMissingCards }}
     />
   );

@@ -21,7 +21,7 @@ type CardEntrySheetProps = { course: UserCourse; isVisible: boolean; onClose: ()
 /** Adds one card after another without leaving the keyboard. */
 export function CardEntrySheet({ course, isVisible, onClose }: CardEntrySheetProps): ReactElement {
   const { t } = useI18n();
-  const { addedCards, failures, addCard, retryFailures } = useCardSubmissions(course.id);
+  const { addedCards, failures, addCard, retryFailures, discardFailures } = useCardSubmissions(course.id);
   const { form, removeDraft, discardChanges } = useDraftForm<CardText>({
     schema: cardTextSchema,
     initialValues: EMPTY_CARD_TEXT,
@@ -37,7 +37,9 @@ export function CardEntrySheet({ course, isVisible, onClose }: CardEntrySheetPro
   }
 
   async function requestClose(): Promise<void> {
-    if (await discardChanges(failures.length > 0)) onClose();
+    if (!(await discardChanges(failures.length > 0))) return;
+    discardFailures();
+    onClose();
   }
 
   const submitCard = form.handleSubmit((text) => void clearFormAndAddCard(text));
@@ -51,7 +53,8 @@ export function CardEntrySheet({ course, isVisible, onClose }: CardEntrySheetPro
 
   return (
     <BottomSheet
-      isVisible={isVisible}
+      // A write that fails after the sheet has closed opens it again.
+      isVisible={isVisible || failures.length > 0}
       onClose={requestClose}
       title={t('courseEditor.entry.title')}
       footer={

@@ -63,6 +63,7 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
       footer={
         selection ? (
           <ReorderToolbar
+            key={selection.cardId}
             index={selection.index}
             cardCount={course.cardCount}
             onMove={(targetIndex) => moveAndScroll(selection.cardId, targetIndex)}

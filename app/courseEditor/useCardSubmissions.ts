@@ -18,6 +18,7 @@ interface CardSubmissions {
   /** Resolves to whether the card was stored. */
   addCard(text: CardText): Promise<boolean>;
   retryFailures(): void;
+  discardFailures(): void;
 }
 
 export function useCardSubmissions(courseId: string): CardSubmissions {
@@ -46,5 +47,5 @@ export function useCardSubmissions(courseId: string): CardSubmissions {
     for (const { text } of failures) void addCard(text);
   }
 
-  return { addedCards, failures, addCard, retryFailures };
+  return { addedCards, failures, addCard, retryFailures, discardFailures: () => setFailures([]) };
 }

@@ -5,6 +5,7 @@ import { CourseActionSheet } from '@/components/CourseActionSheet';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import type { UserCourse } from '@/domain/course';
+import { useCourseCounts } from '@/hooks/useCourseCounts';
 import { useStudyAction } from '@/hooks/useStudyAction';
 
 type CourseMenuProps = { course: UserCourse; isVisible: boolean; onClose: () => void };
@@ -12,6 +13,7 @@ type CourseMenuProps = { course: UserCourse; isVisible: boolean; onClose: () => 
 export function CourseMenu({ course, ...sheetProps }: CourseMenuProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const { isLocked } = useCourseCounts(course.id);
   const studyAction = useStudyAction(course.id);
   const browseAction: SheetAction = {
     label: t('courseEditor.actions.browse'),
@@ -23,7 +25,7 @@ export function CourseMenu({ course, ...sheetProps }: CourseMenuProps): ReactEle
     <CourseActionSheet
       {...sheetProps}
       course={course}
-      leadingActions={studyAction.isDisabled ? [browseAction] : [studyAction, browseAction]}
+      leadingActions={isLocked ? [browseAction] : [studyAction, browseAction]}
     />
   );
 }

@@ -152,6 +152,9 @@ test('enrolled, downloaded and locked courses', async ({ page, context }) => {
       await database.enrollInCourse(toCourseMetadata(entry));
     }
   });
+  await expect(
+    page.getByTestId('enrolled-course').getByText(t('home.courses.new', { count: 4 })),
+  ).toBeAttached();
   await captureScreen(page, 'my-courses');
   await pressButton(page, t('courseEditor.optionsFor', { name: 'Business Spanish' }));
   await captureScreen(page, 'my-courses-menu');
