@@ -5,6 +5,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { createNativeBilling } from '@/services/device/billing/createNativeBilling';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { readBuildSettings } from '@/services/device/readBuildSettings';
 import { createRemoteServices } from '@/services/firebase/createRemoteServices';
@@ -17,6 +18,7 @@ const client = createFirebaseClient(initializeApp(firebaseOptions), getReactNati
 const services: Services = {
   ...createDeviceServices(),
   ...createRemoteServices(client),
+  billing: createNativeBilling(),
   settings,
 };
 

@@ -1,13 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
+import { FakeBilling } from './billing/FakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createNativeServices } from './createNativeServices';
 import { DevApp } from './DevApp';
 import { DEV_APP_SETTINGS } from './devAppSettings';
 
 const platformServices = Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
-const services = { ...platformServices, settings: DEV_APP_SETTINGS };
+const services = {
+  ...platformServices,
+  billing: new FakeBilling(Platform.OS === 'android' ? 'android' : 'ios', AsyncStorage),
+  settings: DEV_APP_SETTINGS,
+};
 
 registerRootComponent(() => createElement(DevApp, { services }));

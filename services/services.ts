@@ -2,6 +2,7 @@ import type { AppSettings } from './appSettings';
 import type { AudioPlayer } from './audioPlayer';
 import type { Auth } from './auth';
 import type { Backend } from './backend';
+import type { Billing } from './billing';
 import type { Catalog } from './catalog';
 import type { Clock } from './clock';
 import type { DocumentPicker } from './documentPicker';
@@ -39,5 +40,6 @@ export interface RemoteServices {
 
 /** Everything outside the app. An entry point builds it and passes it to App. */
 export interface Services extends DeviceServices, RemoteServices {
+  readonly billing: Billing;
   readonly settings: AppSettings;
 }

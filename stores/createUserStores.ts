@@ -1,5 +1,6 @@
 import type { UserDatabase } from '@/data/userDatabase';
 
+import { createBillingStore, type BillingStore } from './billing/billingStore';
 import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
@@ -9,6 +10,7 @@ import type { UserStoreDependencies } from './userStoreDependencies';
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly billingStore: BillingStore;
   readonly downloadsStore: DownloadsStore;
   readonly draftStore: DraftStore;
   readonly playbackStore: PlaybackStore;
@@ -21,6 +23,7 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    billingStore: createBillingStore(dependencies),
     downloadsStore: createDownloadsStore(dependencies),
     draftStore: createDraftStore(dependencies),
     playbackStore: createPlaybackStore(dependencies),

@@ -6,6 +6,9 @@ import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
 import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
+import { AccessCodeScreen } from '@/app/paywall/AccessCodeScreen';
+import { LegalDocumentScreen } from '@/app/paywall/LegalDocumentScreen';
+import { PaywallScreen } from '@/app/paywall/PaywallScreen';
 import { StudyScreen } from '@/app/study/StudyScreen';
 import { useUserData } from '@/hooks/useUserData';
 
@@ -29,6 +32,9 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
           <Stack.Screen name="CardBrowser" component={CardBrowserScreen} />
           <Stack.Screen name="Study" component={StudyScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="AccessCode" component={AccessCodeScreen} />
+          <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LegalDocumentScreen } from '@/app/paywall/LegalDocumentScreen';
 import { WelcomeScreen } from '@/app/welcome/WelcomeScreen';
 
 import { renderScreenLayout } from './ScreenErrorBoundary';
@@ -9,6 +10,7 @@ export function SignedOutNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
     </Stack.Navigator>
   );
 }

@@ -33,7 +33,7 @@ export type RootStackParamList = {
   CardBrowser: { courseId: string };
   Import: { courseId?: string } | undefined;
   CourseDetail: { courseId: string };
-  Paywall: { trigger: PaywallTrigger; courseId?: string };
+  Paywall: { trigger: PaywallTrigger; courseId?: string; initialPlan?: 'course' };
   AccessCode: undefined;
   ConversationSetup: undefined;
   Conversation: { lang: string; level: Level; scenario: string; threadId?: string };

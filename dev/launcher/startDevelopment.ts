@@ -1,7 +1,12 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DEFAULT_EMULATOR_PORTS, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { initializeApp } from 'firebase-admin/app';
+
+import { DEFAULT_EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '@/dev/emulatorSettings';
+import { seedDevelopmentData } from '@/dev/seed/seedDevelopmentData';
+import { formatTestLogins } from '@/dev/seed/testLogins';
+import { createServerDependencies } from '@/functions/src/common/createServerDependencies';
 
 import { ARTIFACTS_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './projectPaths';
 import { runCommand } from './runCommand';
@@ -39,7 +44,9 @@ const backendOptions = {
 
 runScript(() =>
   runWithBackend(backendOptions, async () => {
+    await seedDevelopmentData(createServerDependencies(initializeApp({ projectId: PROJECT_ID })));
     printAddresses();
+    console.log(formatTestLogins());
     console.log('Backend ready');
     await (flags['backend-only'] ? waitForever() : serveApp());
   }),

@@ -1,3 +1,6 @@
+import { createAccessCodeFunctions } from './accessCodes/createAccessCodeFunctions';
+import { createBillingFunctions } from './billing/createBillingFunctions';
+import type { BillingDependencies } from './billing/storeGateway';
 import { createCatalogFunctions } from './catalog/createCatalogFunctions';
 import type { CatalogDependencies } from './catalog/getCourseCards';
 import { createStartIntro } from './intro/startIntro';
@@ -7,7 +10,7 @@ import { createPublishingFunctions } from './publishing/createPublishingFunction
 import { createReportFunctions } from './reports/createReportFunctions';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
-export type FunctionDependencies = CatalogDependencies & MediaDependencies;
+export type FunctionDependencies = BillingDependencies & CatalogDependencies & MediaDependencies;
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(dependencies: FunctionDependencies): Record<string, unknown> {
@@ -18,5 +21,7 @@ export function createFunctions(dependencies: FunctionDependencies): Record<stri
     ...createMediaFunctions(dependencies),
     ...createPublishingFunctions(dependencies),
     ...createReportFunctions(dependencies),
+    ...createBillingFunctions(dependencies),
+    ...createAccessCodeFunctions(dependencies),
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 
 import { openUserDatabase } from '@/data/openUserDatabase';
+import { FakeBilling } from '@/dev/billing/FakeBilling';
 import { createEmulatorClient } from '@/dev/createEmulatorClient';
 import { DEV_APP_SETTINGS } from '@/dev/devAppSettings';
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
@@ -21,7 +22,7 @@ import { createRemoteServices } from '@/services/firebase/createRemoteServices';
 export const TEST_PASSWORD = 'correct-horse-42';
 
 /** Returns the Services of one device: fake hardware, and the real Firebase client on the emulators. */
-export function createTestDevice({ time = Date.now(), timeZone = 'UTC' } = {}) {
+export function createTestDevice({ time = Date.now(), timeZone = 'UTC', platform = 'ios' } = {}) {
   const client = createEmulatorClient({
     host: LOOPBACK_HOST,
     ports: readEmulatorPorts(),
@@ -31,6 +32,7 @@ export function createTestDevice({ time = Date.now(), timeZone = 'UTC' } = {}) {
   return {
     ...createRemoteServices(client),
     settings: DEV_APP_SETTINGS,
+    billing: new FakeBilling(platform),
     clock: new FakeClock(time, timeZone),
     createUuid: randomUUID,
     fileStorage: new FakeFileStorage(),
