@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AccessNotice } from '@/components/AccessNotice';
 import { RecommendedCourse } from '@/components/RecommendedCourse';
 import { StreakCard } from '@/components/StreakCard';
 import { SyncStatusRow } from '@/components/SyncStatusRow';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       {isSyncStatusUrgent && <SyncStatusRow />}
+      <AccessNotice />
       {hasCourses ? (
         <>
           <Entrance>
