@@ -20,7 +20,12 @@ module.exports = {
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/tests/(functions|rules|screens)/'],
     },
-    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/tests/{functions,rules}/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      setupFiles: ['./tests/support/backendSetup.js'],
+      testMatch: ['<rootDir>/tests/{functions,rules}/**/*.test.ts'],
+    },
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,
       preset: `jest-expo/${platform}`,
