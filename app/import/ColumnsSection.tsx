@@ -51,20 +51,9 @@ export function ColumnsSection({ importState, source }: ColumnsSectionProps): Re
     return importState.setColumnRoles(assignColumnRole(columnRoles, sheet.columnIndex, role));
   }
 
-  function swapSides(): Promise<void> {
-    return importState.setColumnRoles(assignColumnRole(columnRoles, columnRoles.indexOf('back'), 'front'));
-  }
-
   return (
     <>
-      <SectionHeader
-        title={t('import.columns.title')}
-        action={
-          columnRoles.includes('back')
-            ? { label: t('import.columns.swapSides'), onPress: swapSides }
-            : undefined
-        }
-      />
+      <SectionHeader title={t('import.columns.title')} />
       <ListGroup>
         {columnRoles.map(
           (role, columnIndex) =>

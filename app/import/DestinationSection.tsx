@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { CourseFormFields } from '@/components/CourseFormFields';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,25 +12,23 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useI18n } from '@/contexts/I18nContext';
 import type { ImportDestination } from '@/data/import/saveImport';
 import { type CourseFields, courseFieldsSchema, type UserCourse } from '@/domain/course';
+import { useLanguagePairText } from '@/hooks/useLanguagePairText';
 
-import { NewCourseFields } from './NewCourseFields';
 import type { DestinationSelection } from './useImportDestination';
 
 export function DestinationSection({ selection }: { selection: DestinationSelection }): ReactElement {
-  const { t, getLanguageName } = useI18n();
+  const { t } = useI18n();
+  const getLanguagePairText = useLanguagePairText();
   const { ownCourses, selectedCourse, newCourseFields, selectDestination } = selection;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const form = useForm({ resolver: zodResolver(courseFieldsSchema), defaultValues: newCourseFields });
 
   function describeCourse(course: UserCourse | CourseFields): string {
-    return t('import.destination.summary', {
-      details:
-        'cardCount' in course
-          ? t('common.cardCount', { count: course.cardCount })
-          : t('import.destination.newCourse'),
-      frontLanguage: getLanguageName(course.langTo),
-      backLanguage: getLanguageName(course.langFrom),
-    });
+    const status =
+      'cardCount' in course
+        ? t('common.cardCount', { count: course.cardCount })
+        : t('import.destination.newCourse');
+    return `${getLanguagePairText(course)} · ${status}`;
   }
 
   function confirmDestination(destination: ImportDestination): void {
@@ -77,7 +76,7 @@ export function DestinationSection({ selection }: { selection: DestinationSelect
           isSelected={!selectedCourse}
           onPress={() => selectDestination({ kind: 'new', fields: newCourseFields })}
         />
-        {!selectedCourse && <NewCourseFields control={form.control} />}
+        {!selectedCourse && <CourseFormFields control={form.control} />}
         {ownCourses.map((course) => (
           <OptionCard
             key={course.id}

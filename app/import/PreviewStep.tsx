@@ -4,7 +4,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
-import type { ImportSource } from '@/data/import/readImportSource';
+import type { ImportSource, TextSource } from '@/data/import/readImportSource';
+import { assignColumnRole } from '@/data/import/text/assignColumnRole';
 import type { ImportState } from '@/stores/importStore';
 
 import { ColumnsSection } from './ColumnsSection';
@@ -31,6 +32,10 @@ export function PreviewStep({ importState, source, courseId }: PreviewStepProps)
   const selection = useImportDestination(courseId, fileName, cards);
   const { destination, existingCount } = selection;
   const newCardCount = cards.length - existingCount;
+
+  function swapSides({ columnRoles }: TextSource): Promise<void> {
+    return importState.setColumnRoles(assignColumnRole(columnRoles, columnRoles.indexOf('back'), 'front'));
+  }
 
   if (activity === 'saving') return <ProgressStep importState={importState} />;
 
@@ -75,6 +80,7 @@ export function PreviewStep({ importState, source, courseId }: PreviewStepProps)
           <SampleCardsSection
             cards={cards}
             languages={selection.selectedCourse ?? selection.newCourseFields}
+            onSwapSides={source.format === 'text' ? () => swapSides(source) : undefined}
           />
         </>
       )}

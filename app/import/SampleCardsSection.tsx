@@ -13,6 +13,7 @@ import type { CourseFields } from '@/domain/course';
 interface SampleCardsSectionProps {
   cards: readonly PreviewCard[];
   languages: Pick<CourseFields, 'langFrom' | 'langTo'>;
+  onSwapSides?: () => void;
 }
 
 const SAMPLE_CARD_COUNT = 3;
@@ -20,11 +21,15 @@ const SAMPLE_CARD_COUNT = 3;
 export function SampleCardsSection({
   cards,
   languages: { langFrom, langTo },
+  onSwapSides,
 }: SampleCardsSectionProps): ReactElement {
   const { t } = useI18n();
   return (
     <>
-      <SectionHeader title={t('import.preview.foundCount', { count: cards.length })} />
+      <SectionHeader
+        title={t('import.preview.foundCount', { count: cards.length })}
+        action={onSwapSides && { label: t('import.columns.swapSides'), onPress: onSwapSides }}
+      />
       <ListGroup>
         <View style={styles.row}>
           {(['front', 'back'] as const).map((side) => (

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Divider } from '@/components/ui/Divider';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -23,6 +22,8 @@ interface SkippedRowGroup {
   readonly rows: readonly SkippedRow[];
 }
 
+const MAX_UNVIRTUALIZED_ROW_COUNT = 10;
+
 function groupByReason(skippedRows: readonly SkippedRow[]): SkippedRowGroup[] {
   const groups = SKIP_REASONS.map((reason) => ({
     reason,
@@ -38,6 +39,19 @@ export function SkippedRowsSection({ skippedRows, format }: SkippedRowsSectionPr
   const [sheet, setSheet] = useState({ isVisible: false, groupIndex: 0 });
   if (groups.length === 0) return null;
   const sheetGroup = groups[sheet.groupIndex] ?? groups[0];
+  const isLongList = sheetGroup.rows.length > MAX_UNVIRTUALIZED_ROW_COUNT;
+
+  function renderRow({ rowNumber, excerpt }: SkippedRow, key?: number): ReactElement {
+    return (
+      <ListRow
+        key={key}
+        title={t(`import.skipped.${format}Row`, { number: rowNumber })}
+        subtitle={excerpt}
+        numberOfLines={2}
+        style={styles.sheetRow}
+      />
+    );
+  }
 
   return (
     <>
@@ -57,21 +71,14 @@ export function SkippedRowsSection({ skippedRows, format }: SkippedRowsSectionPr
       <BottomSheet
         title={t(`import.skipped.reasons.${sheetGroup.reason}`, limits)}
         isVisible={sheet.isVisible}
-        isScrollable={false}
+        isScrollable={!isLongList}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
-        <FlashList
-          data={sheetGroup.rows}
-          ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => (
-            <ListRow
-              title={t(`import.skipped.${format}Row`, { number: item.rowNumber })}
-              subtitle={item.excerpt}
-              numberOfLines={2}
-              style={styles.sheetRow}
-            />
-          )}
-        />
+        {isLongList ? (
+          <FlashList data={sheetGroup.rows} renderItem={({ item }) => renderRow(item)} />
+        ) : (
+          <View>{sheetGroup.rows.map(renderRow)}</View>
+        )}
       </BottomSheet>
     </>
   );

@@ -1,0 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { COLLECTION_CREATED_AT, createAnkiPackage } from '@/dev/fixtures/ankiPackage';
+import { DAY_MS } from '@/domain/localDate';
+import { enterText, launchSignedInApp, pressButton, restartApp, setOnline } from '@/tests/support/launchApp';
+
+async function openImportScreen(options = {}) {
+  const app = await launchSignedInApp(options);
+  await pressButton(/Import your cards/);
+  return app;
+}
+
+async function selectOption(name) {
+  const option = await screen.findByRole('radio', { name });
+  await act(async () => void fireEvent.press(option));
+}
+
+test('an Anki deck imported offline keeps its due cards across a restart', async () => {
+  const reviewCard = { type: 2, queue: 2, ivl: 30, factor: 2500, reps: 4 };
+  const notes = [
+    { fields: ['la marea', 'tide'], cards: [{ ...reviewCard, due: 99 }] },
+    { fields: ['el faro', 'lighthouse'], cards: [{ ...reviewCard, due: 120 }] },
+    { fields: ['la ola', 'wave'], cards: [{ ...reviewCard, due: 99, queue: -1 }] },
+    { fields: ['<img src="boat.png">', 'el barco'] },
+  ];
+  const { device } = await openImportScreen({ time: COLLECTION_CREATED_AT + 100 * DAY_MS });
+  await setOnline(device, false);
+
+  device.documentPicker.queueFile('La_costa.apkg', await createAnkiPackage({ notes }));
+  await pressButton('Choose a file');
+  expect(await screen.findByText('3 cards keep their Anki schedule')).toBeOnTheScreen();
+  expect(screen.getByText('Needs a picture or audio')).toBeOnTheScreen();
+  await pressButton('Import 3 cards');
+  expect(await screen.findByText('3 cards added')).toBeOnTheScreen();
+  await restartApp(device);
+
+  expect(await screen.findByRole('tab', { name: 'Home, 1 card due' })).toBeOnTheScreen();
+  expect(screen.getByText('La costa')).toBeOnTheScreen();
+});
+
+test('pasted text is studied with the columns that the user chose', async () => {
+  await openImportScreen();
+
+  await enterText('Or paste a list', 'tide\tla marea\nwave\tla ola');
+  await pressButton('Continue');
+  await pressButton(/^Column 2/);
+  await selectOption('Front');
+  await pressButton('Import 2 cards');
+  await pressButton('Study now');
+
+  expect(await screen.findByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
+  expect(screen.getByText('la marea')).toBeOnTheScreen();
+});
+
+test('a refused file says how to save it and keeps the pasted text', async () => {
+  const { device } = await openImportScreen();
+  await enterText('Or paste a list', 'la ola, wave');
+
+  device.documentPicker.queueFile('words.csv', Buffer.from('el niño,child', 'latin1'));
+  await pressButton('Choose a file');
+  expect(await screen.findByText(/choose Save As, then “CSV UTF-8”/)).toBeOnTheScreen();
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('la ola, wave')).toBeOnTheScreen();
+});
