@@ -1,19 +1,8 @@
-import {
-  collection,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore/lite';
+import { collection, getDocs, limit, orderBy, query, startAfter, where } from 'firebase/firestore/lite';
 
 import { catalogEntrySchema } from '@/domain/catalog/catalogEntry';
 import { buildCatalogConditions, CATALOG_PAGE_SIZE, CATALOG_SORT_FIELD } from '@/domain/catalog/catalogQuery';
 import { matchesSearchText } from '@/domain/catalog/searchTokens';
-import { BackendError } from '@/services/backend';
 import type { Catalog } from '@/services/catalog';
 
 import type { FirebaseClient } from './firebaseClient';
@@ -42,14 +31,10 @@ export function createFirebaseCatalog(client: FirebaseClient): Catalog {
     },
 
     async getEntry(courseId) {
-      try {
-        const snapshot = await runBackendRequest(client, getDoc(doc(courses, courseId)));
-        return snapshot.exists() ? catalogEntrySchema.parse(snapshot.data()) : null;
-      } catch (error) {
-        // The rules deny the read of an entry that is missing or not published.
-        if (error instanceof BackendError && error.code === 'permission-denied') return null;
-        throw error;
-      }
+      // A query, because the rules answer a direct read of a missing or unpublished entry with an error.
+      const entryQuery = query(courses, where('published', '==', true), where('id', '==', courseId));
+      const { docs } = await runBackendRequest(client, getDocs(entryQuery));
+      return docs.length === 0 ? null : catalogEntrySchema.parse(docs[0].data());
     },
   };
 }
