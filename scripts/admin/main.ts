@@ -9,6 +9,8 @@ import { runScript } from '@/dev/launcher/runScript';
 import { createServerDependencies } from '@/functions/src/common/createServerDependencies';
 
 import { registerAccessCodeCommands } from './registerAccessCodeCommands';
+import { registerCourseCommands } from './registerCourseCommands';
+import { registerReportCommands } from './registerReportCommands';
 
 /** The commands are registered with their dependencies, so the project is read before commander parses. */
 function readProjectId(): string {
@@ -32,6 +34,8 @@ runScript(async () => {
     'a Firebase project, reached with Application Default Credentials; the default is the emulators of "npm run dev"',
   );
   registerAccessCodeCommands(program, dependencies);
+  registerCourseCommands(program, dependencies);
+  registerReportCommands(program, dependencies);
 
   try {
     await program.parseAsync();
