@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'papaparse';
 import { z } from 'zod';
+
+import { readSourceTable } from '@/content/sourceTable';
 
 export const ACTOR_NAMES = ['Angus', 'Ben', 'Maya', 'Rosie'] as const;
 export type ActorName = (typeof ACTOR_NAMES)[number];
@@ -15,7 +14,5 @@ const filmLineSchema = z.object({
 export type FilmLine = z.infer<typeof filmLineSchema>;
 
 export function readFilmLines(): FilmLine[] {
-  const source = readFileSync('content/sources/film/lines.tsv', 'utf8');
-  const { data } = parse(source, { delimiter: '\t', header: true, skipEmptyLines: true, fastMode: true });
-  return z.array(filmLineSchema).parse(data);
+  return readSourceTable('film/lines', filmLineSchema);
 }

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import type { CardSource } from '@/domain/catalog/courseSource';
+
+import type { LanguagePair } from './languagePairs';
+import { optionalCellSchema, readSourceTable, requiredCellSchema } from './sourceTable';
+import { removeHints } from './spokenText';
+
+/** The table of each directory that holds the English text and, except for examples, defines the rows. */
+const ENGLISH_TABLE_NAMES = {
+  business: 'entries',
+  examples: 'en',
+  film: 'lines',
+  lexicon: 'entries',
+  phrases: 'entries',
+};
+
+type TranslatedDirectory = keyof typeof ENGLISH_TABLE_NAMES;
+
+const translationSchema = z.object({
+  id: requiredCellSchema,
+  text: requiredCellSchema,
+  gender: optionalCellSchema,
+  reading: optionalCellSchema,
+});
+
+type Translation = z.output<typeof translationSchema>;
+
+const cachedTables = new Map<string, ReadonlyMap<string, Translation>>();
+
+export function getTranslation(directoryName: TranslatedDirectory, lang: string, id: string): Translation {
+  const tableName = `${directoryName}/${lang === 'en' ? ENGLISH_TABLE_NAMES[directoryName] : lang}`;
+  if (!cachedTables.has(tableName)) {
+    cachedTables.set(
+      tableName,
+      new Map(readSourceTable(tableName, translationSchema).map((row) => [row.id, row])),
+    );
+  }
+  const translation = cachedTables.get(tableName)?.get(id);
+  if (!translation) throw new Error(`${tableName}.tsv has no row with id "${id}"`);
+  return translation;
+}
+
+/** Gives "dom (m)", or "zamek (budowla; m)" if the text ends in a hint. */
+function appendGender({ text, gender }: Translation): string {
+  if (!gender) return text;
+  return text.endsWith(')') ? `${text.slice(0, -1)}; ${gender})` : `${text} (${gender})`;
+}
+
+export function createTranslationCard(
+  directoryName: TranslatedDirectory,
+  { langFrom, langTo }: LanguagePair,
+  id: string,
+): CardSource {
+  const target = getTranslation(directoryName, langTo, id);
+  const front = appendGender(target);
+  // A kanji has several readings, so Japanese is synthesized from kana.
+  const spokenText = langTo === 'ja' ? target.reading : target.text;
+  return {
+    key: id,
+    front,
+    back: langFrom === langTo ? front : getTranslation(directoryName, langFrom, id).text,
+    phoneticReading: target.reading === removeHints(target.text) ? '' : target.reading,
+    speech: { text: removeHints(spokenText) },
+  };
+}
