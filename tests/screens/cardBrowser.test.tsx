@@ -6,6 +6,7 @@ import { importTestCourse } from '@/tests/support/catalog';
 import { createCourse } from '@/tests/support/createCourse';
 import { advanceTime, enterText, launchSignedInApp, pressButton } from '@/tests/support/launchApp';
 import { chooseCourseAction, expectListedFronts, pressRole } from '@/tests/support/library';
+import { waitForPrompt } from '@/tests/support/study';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 const ROWS = [
@@ -87,7 +88,7 @@ test('studies a reversed set back to front', async () => {
   await pressButton('Back');
   await chooseCourseAction('Kitchen', 'Study');
 
-  expect(await screen.findByTestId('card-prompt')).toHaveTextContent('frying pan');
+  await waitForPrompt('frying pan');
 });
 
 test('hides the cards of a course when it locks, and leads to the Paywall', async () => {

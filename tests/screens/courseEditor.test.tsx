@@ -11,7 +11,7 @@ import {
 } from '@/tests/support/launchApp';
 import { expectListedFronts } from '@/tests/support/library';
 import { readCollection } from '@/tests/support/server';
-import { gradeCurrentCard } from '@/tests/support/study';
+import { gradeCurrentCard, waitForPrompt } from '@/tests/support/study';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 const FRONT = 'Front (Spanish)';
@@ -62,7 +62,7 @@ test('acceptance check 2: a set created from the empty state is under Own sets a
   await openTab('Home');
   await pressButton('Review now');
   for (const [front] of KITCHEN_ROWS) {
-    expect(await screen.findByTestId('card-prompt')).toHaveTextContent(front);
+    await waitForPrompt(front);
     await gradeCurrentCard(device, 4);
   }
   expect(await screen.findByTestId('study-summary')).toBeOnTheScreen();
