@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  sides: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', alignItems: 'flex-start' },
+  sides: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', alignItems: 'flex-start' },
   side: { maxWidth: '100%' },
   action: { marginStart: -SPACING.sm, marginEnd: SPACING.xs },
 }));

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openSignedInApp } from '@/tests/support/browser/openApp';
+import { createCourse } from '@/tests/support/createCourse';
 
 // Jest has no keyboard focus, so only a browser shows that the next key moves it.
 test('the keyboard alone adds ten cards, offline', async ({ page, context }) => {
@@ -21,4 +22,16 @@ test('the keyboard alone adds ten cards, offline', async ({ page, context }) => 
 
   await expect(page.getByText('Added “palabra 9”')).toBeVisible();
   await expect(page.getByText('10 new').last()).toBeVisible();
+});
+
+test('a long card list stays virtualised while another screen covers it', async ({ page }) => {
+  const rows = Array.from({ length: 150 }, (_, index) => [`palabra ${index}`, 'word']);
+  await openSignedInApp(page, { prepare: ({ database }) => createCourse(database, rows) });
+  await page.getByRole('tab', { name: 'My courses' }).click();
+  await page.getByTestId('own-course').getByText('Kitchen').click();
+  await expect(page.getByTestId('card-row').first()).toBeVisible();
+  await page.getByRole('button', { name: 'Browse cards' }).click();
+  await page.getByRole('button', { name: 'New · 150' }).click();
+
+  expect(await page.getByTestId('course-editor').getByTestId('card-row').count()).toBeLessThan(40);
 });
