@@ -5,9 +5,12 @@ import { Platform } from 'react-native';
 
 import { FakeBilling } from './billing/FakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 import { createNativeServices } from './createNativeServices';
 import { DevApp } from './DevApp';
 import { DEV_APP_SETTINGS } from './devAppSettings';
+
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 
 const platformServices = Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
 const services = {
