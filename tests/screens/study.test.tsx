@@ -3,9 +3,12 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DAY_MS } from '@/domain/localDate';
+import { createTranslate } from '@/locales/createTranslate';
+import { loadPreferencesStore } from '@/stores/preferencesStore';
 import {
   advanceTime,
   enterText,
+  launchApp,
   launchSignedInApp,
   pressButton,
   restartApp,
@@ -14,6 +17,7 @@ import {
 import { readCollection } from '@/tests/support/server';
 import { gradeCurrentCard, pressGrade, showAnswer, waitForPrompt } from '@/tests/support/study';
 import { addCourse, COURSE_FIELDS, createSchedule } from '@/tests/support/syncFixtures';
+import { createOnboardedUser, createTestDevice } from '@/tests/support/testDevice';
 
 async function launchStudySession(cardCount, { getCardOverrides = undefined, time = undefined } = {}) {
   const app = await launchSignedInApp({
@@ -200,6 +204,17 @@ describe('the card', () => {
     await pressButton('Previous card');
     await waitForPrompt('front 0');
     expect(screen.getByRole('button', { name: 'Previous card' })).toBeDisabled();
+  });
+
+  test('moves forward with a swipe to the right in a right-to-left interface', async () => {
+    const device = createTestDevice();
+    await loadPreferencesStore(device, ['ar']);
+    await createOnboardedUser(device, { prepare: ({ database }) => addCourse(database, 2) });
+    await launchApp(device);
+    await pressButton(createTranslate('ar')('home.review.start'));
+    await waitForPrompt('front 0');
+    await swipeCard(200);
+    await waitForPrompt('front 1');
   });
 
   test('lays out each side in the direction of its own language', async () => {

@@ -14,6 +14,7 @@ const TEXT_SIZES: readonly { variant: TextVariant; maxLength: number; maxWordLen
   { variant: 'heading', maxLength: 140, maxWordLength: Infinity },
 ];
 const MAX_CENTERED_LENGTH = 140;
+const MAX_COMPACT_HEADING_LENGTH = 50;
 
 /** A short word with Han characters, whose strokes need a larger size than letters do. */
 const SHORT_HAN_WORD_PATTERN = /^(?=.*\p{Script=Han}).{1,4}$/u;
@@ -26,9 +27,15 @@ function selectTextVariant(text: string): TextVariant {
   return size?.variant ?? 'subheading';
 }
 
-type CardSideTextProps = CardSide & {
-  /** For the prompt when it is repeated above the answer. */
+function selectCompactTextVariant(text: string): TextVariant {
+  if (text.length > MAX_CENTERED_LENGTH) return 'caption';
+  return text.length > MAX_COMPACT_HEADING_LENGTH ? 'subheading' : 'heading';
+}
+
+export type SideAppearance = {
+  /** For a side that shares the card with the answer or with a video. */
   isCompact?: boolean;
+  isAnswer?: boolean;
   testID?: string;
 };
 
@@ -37,10 +44,10 @@ export function CardSideText({
   lang,
   phoneticReading,
   isCompact = false,
+  isAnswer = false,
   testID,
-}: CardSideTextProps): ReactElement {
+}: CardSide & SideAppearance): ReactElement {
   const isParagraph = text.length > MAX_CENTERED_LENGTH;
-  const compactVariant = isParagraph ? 'caption' : 'subheading';
   const align = isParagraph ? undefined : 'center';
 
   return (
@@ -48,7 +55,8 @@ export function CardSideText({
       <AppText
         testID={testID}
         lang={lang}
-        variant={isCompact ? compactVariant : selectTextVariant(text)}
+        variant={isCompact ? selectCompactTextVariant(text) : selectTextVariant(text)}
+        color={isAnswer && !isParagraph ? 'accent' : 'text'}
         align={align}
         style={SHORT_HAN_WORD_PATTERN.test(text) && (isCompact ? styles.compactHanWord : styles.hanWord)}
       >

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
     borderWidth: 5,
   },
-  mark: { padding: 6, borderRadius: RADIUS.full },
+  mark: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
 });

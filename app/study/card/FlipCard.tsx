@@ -13,14 +13,12 @@ import { TRANSITION_MS } from '@/stores/study/studyStore';
 import { CardDetails } from './CardDetails';
 import { CardFace } from './CardFace';
 import { getBackSide, getFrontSide, isFrontThePrompt } from './cardSides';
-import { CardSideText } from './CardSideText';
+import { CardSideText, type SideAppearance } from './CardSideText';
 import { ImageSide } from './ImageSide';
 import { SwipeableCard } from './SwipeableCard';
 import type { StudyMedia } from './useStudyMedia';
 
 const HALF_FLIP_MS = TRANSITION_MS / 2;
-
-type SideProps = { isCompact?: boolean; testID?: string };
 
 /** A text or image card. The image takes the place of the back. */
 export function FlipCard({ studyCard, media }: { studyCard: StudyCard; media: StudyMedia }): ReactElement {
@@ -36,17 +34,17 @@ export function FlipCard({ studyCard, media }: { studyCard: StudyCard; media: St
   const isFrontPrompt = isFrontThePrompt(studyCard);
   useAnnouncement(isFrontPrompt === isAnswerShown ? (backText ?? t('study.image.question')) : card.front);
 
-  function renderFront(sideProps: SideProps): ReactElement {
-    return <CardSideText {...getFrontSide(studyCard)} {...sideProps} />;
+  function renderFront(appearance: SideAppearance): ReactElement {
+    return <CardSideText {...getFrontSide(studyCard)} {...appearance} />;
   }
 
-  function renderBack(sideProps: SideProps): ReactElement {
+  function renderBack(appearance: SideAppearance): ReactElement {
     if (!isImageCard || (media.isVisualUnavailable && backText)) {
-      return <CardSideText {...getBackSide(studyCard)} {...sideProps} />;
+      return <CardSideText {...getBackSide(studyCard)} {...appearance} />;
     }
     return (
       <ImageSide
-        {...sideProps}
+        {...appearance}
         uri={media.imageUri}
         isUnavailable={media.isVisualUnavailable}
         description={backText}
@@ -71,7 +69,7 @@ export function FlipCard({ studyCard, media }: { studyCard: StudyCard; media: St
         <CardFace kind={kind} footer={<CardDetails studyCard={studyCard} />}>
           {renderPrompt({ testID: 'card-prompt', isCompact: true })}
           <Divider />
-          {renderAnswer({ testID: 'card-answer' })}
+          {renderAnswer({ testID: 'card-answer', isAnswer: true })}
         </CardFace>
       </AnimatedView>
       {isFlipping && !isMotionReduced && (

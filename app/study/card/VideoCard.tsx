@@ -42,7 +42,7 @@ export function VideoCard({ studyCard, media }: { studyCard: StudyCard; media: S
         {isAnswerShown && (
           <AnimatedView animation="riseIn" style={styles.answer}>
             <Divider />
-            <CardSideText {...getBackSide(studyCard)} testID="card-answer" isCompact />
+            <CardSideText {...getBackSide(studyCard)} testID="card-answer" isCompact isAnswer />
           </AnimatedView>
         )}
       </CardFace>

@@ -24,7 +24,7 @@ export function CardToolbar({ sound, assistantAction, correctionAction }: CardTo
       <MoveButton step={-1} />
       <View style={styles.actions}>
         <ActionButton {...assistantAction} />
-        {sound && <SpeakerButton {...sound} size={CONTROL_HEIGHT} />}
+        <View style={styles.speakerSlot}>{sound && <SpeakerButton {...sound} size={CONTROL_HEIGHT} />}</View>
         <ActionButton {...correctionAction} />
       </View>
       <MoveButton step={1} />
@@ -59,4 +59,6 @@ const styles = StyleSheet.create({
     height: CONTROL_HEIGHT,
   },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  // Keeps its width while empty, so that the buttons beside it never move.
+  speakerSlot: { width: CONTROL_HEIGHT },
 });
