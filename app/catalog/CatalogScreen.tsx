@@ -51,6 +51,7 @@ export function CatalogScreen(): ReactElement {
       header={
         <>
           <SearchField
+            testID="catalog-search"
             value={search.filters.searchText}
             onChangeText={search.setSearchText}
             placeholder={t('catalog.search')}

@@ -22,8 +22,8 @@ export function CourseActions({ course, isEnrolled, canBuy }: CourseActionsProps
   const startCourse = useDownloadsState((state) => state.startCourse);
   const [isStarting, setIsStarting] = useState(false);
 
-  function openPaywall(): void {
-    navigation.navigate('Paywall', { trigger: 'locked_course', courseId: course.id });
+  function openPaywall(initialPlan?: 'course'): void {
+    navigation.navigate('Paywall', { trigger: 'locked_course', courseId: course.id, initialPlan });
   }
 
   function openStudySession(): void {
@@ -38,11 +38,23 @@ export function CourseActions({ course, isEnrolled, canBuy }: CourseActionsProps
   }
 
   if (isLocked) {
-    const paywallButtonProps = { isDisabled: !isOnline, onPress: openPaywall, style: styles.paywallButton };
+    const paywallButtonProps = { isDisabled: !isOnline, style: styles.paywallButton };
     return (
       <View style={styles.paywallButtons}>
-        {canBuy && <Button {...paywallButtonProps} variant="secondary" label={t('catalog.detail.buy')} />}
-        <Button {...paywallButtonProps} icon="lock-open" label={t('catalog.detail.subscribe')} />
+        {canBuy && (
+          <Button
+            {...paywallButtonProps}
+            variant="secondary"
+            label={t('catalog.detail.buy')}
+            onPress={() => openPaywall('course')}
+          />
+        )}
+        <Button
+          {...paywallButtonProps}
+          icon="lock-open"
+          label={t('catalog.detail.subscribe')}
+          onPress={() => openPaywall()}
+        />
       </View>
     );
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSubscriptionProduct } from '@/domain/billing/products';
 import { MAX_CARD_EXAMPLE_LENGTH, MAX_CARD_NOTE_LENGTH, MAX_CARD_SIDE_LENGTH } from '@/domain/card';
 import {
   CARD_KINDS,
@@ -49,6 +50,10 @@ const courseManifestSchema = z.strictObject({
   productId: z
     .string()
     .regex(/^[a-z0-9][a-z0-9_.]{0,99}$/)
+    .refine(
+      (productId) => !isSubscriptionProduct(productId),
+      "Expected a course's product, not the subscription",
+    )
     .nullable()
     .default(null),
   credits: z.array(z.string().trim().min(1).max(1000)).max(10).readonly().default([]),
