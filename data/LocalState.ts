@@ -67,7 +67,9 @@ export class LocalState implements CheckpointServices {
       this.checkpoint = (await loadCheckpoint(this)) ?? this.checkpoint;
       await this.rebuildView();
     } catch (error) {
-      if (!isCorruptDataError(error)) throw error;
+      // Any error but a failed read comes from the stored values, such as a change that cannot be applied.
+      if (error instanceof UserDatabaseError && !isCorruptDataError(error)) throw error;
+      console.warn('The stored data is invalid', error);
       this.reportCorruptData();
     }
   }
@@ -101,6 +103,7 @@ export class LocalState implements CheckpointServices {
   resetCheckpoint(): Promise<void> {
     return this.runGuarded(() =>
       this.runWithCheckpointLock(async () => {
+        this.outbox.discardInvalidChanges();
         await this.replaceCheckpoint(createEmptyCheckpoint(this, this.createId()));
         this.hasCorruptData = false;
       }),

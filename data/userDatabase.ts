@@ -57,7 +57,7 @@ export interface StudyOverview {
   /** Has every course of the snapshot. A locked course has no due or new cards. */
   readonly byCourseId: ReadonlyMap<string, StudyCounts & { readonly isLocked: boolean }>;
   readonly today: DailyStats;
-  /** When time alone next changes the counts: a card falls due, access changes or the date changes. */
+  /** Until then no card falls due, no entitlement starts or ends, and the date stays the same. */
   readonly validUntil: number;
 }
 

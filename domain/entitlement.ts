@@ -19,6 +19,10 @@ export const entitlementSchema = z.object({
   /** Exclusive. Null is permanent. */
   endsAt: timestampSchema.nullable().default(null),
   state: z.enum(ENTITLEMENT_STATES),
+  /** The store that sold it. */
+  platform: z.enum(['ios', 'android']).optional(),
+  /** The store is retrying a failed renewal payment. */
+  hasBillingIssue: z.boolean().optional(),
 });
 
 export type Entitlement = Readonly<z.infer<typeof entitlementSchema>>;

@@ -10,8 +10,8 @@ import { decodeShard, encodeShard, type ItemUpdate, type ProgressShard, updateSh
 const KEY_PREFIX = 'items/';
 /** About 4 kB, which is what one pulled item costs to store. */
 const TARGET_ITEMS_PER_SHARD = 64;
-/** Start-up reads every shard. At this count a shard stays under Android's 2 MB limit up to 7 million items. */
-const MAX_SHARD_COUNT = 256;
+/** Start-up reads every shard. At this count a shard stays under Android's 2 MB limit up to 3 million items. */
+const MAX_SHARD_COUNT = 128;
 const UPDATES_PER_SLICE = 2000;
 
 function getShardKey(shardCount: number, index: number): string {
@@ -79,7 +79,7 @@ export class ProgressTable {
     deletedCourseIds: readonly string[],
   ): Promise<ProgressTable> {
     const sections = this.shards.flatMap((shard) => [...shard.values()]);
-    const maxItemCount = sections.reduce((sum, section) => sum + section.dueKeys.length, updates.length);
+    const maxItemCount = sections.reduce((sum, section) => sum + section.itemCount, updates.length);
     const shardCount = getRequiredShardCount(maxItemCount);
     if (shardCount <= this.shardCount) {
       await this.writeShards(updates, deletedCourseIds, { includeUnchanged: false });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { groupItems } from '@/data/collections';
 import { type DatabaseStorage, parseStoredJson } from '@/data/DatabaseStorage';
-import { type DeviceDailyStats, deviceDailyStatsSchema, sumDeviceStats } from '@/domain/dailyStats';
+import { type DeviceDailyStats, sumDeviceStats } from '@/domain/dailyStats';
 import type { LocalDate } from '@/domain/localDate';
 import type { Clock } from '@/services/clock';
 
@@ -14,7 +14,11 @@ export type ActiveDayMasks = Readonly<Record<string, number>>;
 
 type MonthStats = ReadonlyMap<LocalDate, readonly DeviceDailyStats[]>;
 
-const monthSchema = z.array(deviceDailyStatsSchema);
+const monthSchema = z.custom<DeviceDailyStats[]>(
+  (value) =>
+    Array.isArray(value) &&
+    value.every((stats) => typeof stats?.date === 'string' && Array.isArray(stats.courses)),
+);
 
 export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);

@@ -12,7 +12,7 @@ export const SUSPENDED_NEW_KEY = -2;
 /** An item that an undo or the end of a suspension has left without a schedule. */
 export const NEW_KEY = -3;
 
-const RADIX = 36;
+export const RADIX = 36;
 /**
  * Base-36 cells: orderStamp, lastLogId and suspensionStamp; then, with a schedule, repetitions, easiness in
  * hundredths, intervalDays, lastGrade, lapses, the index of state and, if the item is suspended, dueAt.
@@ -65,7 +65,7 @@ function decodeSchedule(cells: readonly string[], dueKey: DueKey): Schedule {
 }
 
 export function decodeRow({ courseId, cardId }: CardReference, dueKey: DueKey, row: string): ReviewItem {
-  if (!ROW_PATTERN.test(row)) {
+  if (Number.isNaN(dueKey) || !ROW_PATTERN.test(row)) {
     throw new UserDatabaseError('corrupt_data', `The progress row of card ${cardId} is invalid: ${row}`);
   }
   const cells = row.split(',');

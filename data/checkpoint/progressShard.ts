@@ -1,12 +1,8 @@
-import { z } from 'zod';
-
 import { groupItems } from '@/data/collections';
-import { parseStoredJson } from '@/data/DatabaseStorage';
 import { UserDatabaseError } from '@/data/userDatabaseError';
 import type { CardReference } from '@/domain/card';
 import type { ReviewItem } from '@/domain/reviewItem';
 
-import type { DueKey } from './progressRow';
 import { ProgressSection } from './ProgressSection';
 
 /** Sections by course id. */
@@ -17,49 +13,33 @@ export interface ItemUpdate extends CardReference {
   readonly item: ReviewItem | null;
 }
 
-type SectionHeader = [
-  courseId: string,
-  dueKeys: readonly DueKey[],
-  cardIdColumnLength: number,
-  rowColumnLength: number,
-];
+const LINES_PER_SECTION = 4;
 
-function isSectionHeader(value: unknown): boolean {
-  return Array.isArray(value) && typeof value[0] === 'string' && Array.isArray(value[1]);
-}
-
-const headerSchema = z.custom<SectionHeader[]>(
-  (value) => Array.isArray(value) && value.every(isSectionHeader),
-);
-
-/** One line of JSON with the section headers, then each section's card id column and row column, one a line. */
+/** A line with the length of the rest, then for each section a line with its course id and one for each column. */
 export function encodeShard(shard: ProgressShard): string {
-  const sections = [...shard.values()];
-  const headers = sections.map(({ courseId, dueKeys, cardIdColumn, rowColumn }): SectionHeader => [
-    courseId,
-    dueKeys,
-    cardIdColumn.length,
-    rowColumn.length,
-  ]);
-  const columns = sections.flatMap((section) => [section.cardIdColumn, section.rowColumn]);
-  return [JSON.stringify(headers), ...columns].join('\n');
+  const body = [...shard.values()]
+    .map(({ courseId, columns }) => `\n${courseId}\n${columns.join('\n')}`)
+    .join('');
+  return body.length + body;
 }
 
-export function decodeShard(text: string | null, key: string): ProgressShard {
-  const lines = (text ?? '').trimEnd().split('\n');
+export function decodeShard(storedValue: string | null, key: string): ProgressShard {
+  const text = storedValue?.trimEnd() ?? '';
+  const lines = text.split('\n');
+  if (lines[0] !== String(text.length - lines[0].length) || lines.length % LINES_PER_SECTION !== 1) {
+    throw new UserDatabaseError(
+      'corrupt_data',
+      `Shard ${key} is missing or does not have its recorded length`,
+    );
+  }
   const shard = new Map<string, ProgressSection>();
-  parseStoredJson(lines[0], headerSchema, key).forEach((header, index) => {
-    const [courseId, dueKeys, cardIdColumnLength, rowColumnLength] = header;
-    const cardIdColumn = lines[2 * index + 1];
-    const rowColumn = lines[2 * index + 2];
-    if (cardIdColumn?.length !== cardIdColumnLength || rowColumn?.length !== rowColumnLength) {
-      throw new UserDatabaseError(
-        'corrupt_data',
-        `The columns of ${courseId} in ${key} do not match their header`,
-      );
-    }
-    shard.set(courseId, new ProgressSection(courseId, dueKeys, cardIdColumn, rowColumn));
-  });
+  for (let index = 1; index < lines.length; index += LINES_PER_SECTION) {
+    const courseId = lines[index];
+    shard.set(
+      courseId,
+      new ProgressSection(courseId, [lines[index + 1], lines[index + 2], lines[index + 3]]),
+    );
+  }
   return shard;
 }
 
@@ -72,7 +52,7 @@ export function updateShard(
   for (const [courseId, courseUpdates] of groupItems(updates, (update) => update.courseId)) {
     const itemsByCardId = new Map(courseUpdates.map(({ cardId, item }) => [cardId, item]));
     const section = (shard.get(courseId) ?? new ProgressSection(courseId)).applyUpdates(itemsByCardId);
-    if (section.dueKeys.length > 0) sections.set(courseId, section);
+    if (section.itemCount > 0) sections.set(courseId, section);
     else sections.delete(courseId);
   }
   for (const courseId of deletedCourseIds) sections.delete(courseId);

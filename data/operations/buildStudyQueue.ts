@@ -41,10 +41,10 @@ export function buildStudyQueue(
 
     for (const course of selectCourses(state, options.courseId)) {
       const courseView = view.getCourseView(course.id);
-      const totals = courseView.getCounter(dayEndsAt).getTotals(latestDueAt, courseView.cardCount);
-      const { dueCount, newCount } = applyDailyAllowance(totals, allowance);
+      const totals = courseView.getCounter(now, dayEndsAt).getTotals(now, courseView.cardCount);
+      const { dueCount, dueLaterTodayCount, newCount } = applyDailyAllowance(totals, allowance);
       // The cards of a course with nothing to study are never read.
-      if (dueCount + newCount === 0 || !hasCourseAccess(course, access)) continue;
+      if (dueCount + dueLaterTodayCount + newCount === 0 || !hasCourseAccess(course, access)) continue;
 
       await courseView.loadCards();
       const dueKeys = await courseView.collectDueKeys();

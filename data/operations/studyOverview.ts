@@ -51,7 +51,7 @@ export function getStudyOverview(state: LocalState, now: number): StudyOverview 
   const { today, dayEndsAt, allowance, access } = getStudyDay(state, now);
   const courses = state.publisher.snapshot.courses.map((course) => {
     const courseView = state.view.getCourseView(course.id);
-    const counter = courseView.getCounter(dayEndsAt);
+    const counter = courseView.getCounter(now, dayEndsAt);
     const totals = counter.getTotals(now, courseView.cardCount);
     const isLocked = !hasCourseAccess(course, access);
     return {

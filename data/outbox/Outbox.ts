@@ -1,6 +1,6 @@
 import type { DatabaseStorage } from '@/data/DatabaseStorage';
 import { isCorruptDataError } from '@/data/userDatabaseError';
-import type { Change } from '@/domain/sync/changes';
+import { type Change, changeSchema } from '@/domain/sync/changes';
 import type { Clock } from '@/services/clock';
 
 import {
@@ -12,27 +12,28 @@ import {
 } from './outboxEntry';
 
 const KEY_PREFIX = 'outbox/';
-/** An append rewrites its segment, and a new segment rewrites the list of keys on iOS. This balances the two. */
-const MAX_SEGMENT_LENGTH = 4096;
+/** An append rewrites its whole segment. */
+const MAX_SEGMENT_LENGTH = 3000;
+/** These first segments are emptied and reused, because on iOS adding or removing a key rewrites the list of all keys. */
+const REUSED_SEGMENT_COUNT = 8;
 
 interface Segment {
   readonly index: number;
-  readonly entries: OutboxEntry[];
+  entries: readonly OutboxEntry[];
 }
 
 /** The changes that were queued when a sync began. */
 export interface SealedChanges {
   readonly changes: readonly Change[];
-  readonly lastSegmentIndex: number;
+  readonly segmentCount: number;
 }
 
 /** The device's own changes, in order. Each segment is one key with one entry a line. Writes must not overlap. */
 export class Outbox {
   entryCount: number = 0;
-  /** Entries that failed validation when the outbox was loaded. */
+  /** Entries that could not be parsed when the outbox was loaded. */
   unreadableEntryCount: number = 0;
-  private segments: Segment[] = [];
-  private lastSegmentIndex = -1;
+  private readonly segments: Segment[] = [];
   /** The stored text of the last segment, or null if it takes no more entries. */
   private openSegmentText: string | null = null;
 
@@ -48,17 +49,10 @@ export class Outbox {
     const texts = await this.storage.readValues(indexes.map((index) => KEY_PREFIX + index));
 
     for (const [position, text] of texts.entries()) {
-      const segment = this.addSegment(indexes[position]);
-      // A listed key has no value on iOS if a kill interrupted its removal.
-      for (const line of text?.split('\n') ?? []) {
-        try {
-          segment.entries.push(await readOutboxEntry(this.storage, this.clock, line));
-          this.entryCount++;
-        } catch (error) {
-          if (!isCorruptDataError(error)) throw error;
-          this.unreadableEntryCount++;
-        }
-      }
+      if (!text?.trim()) continue;
+      const entries = await this.readEntries(text);
+      this.segments.push({ index: indexes[position], entries });
+      this.entryCount += entries.length;
     }
   }
 
@@ -70,31 +64,36 @@ export class Outbox {
   async appendEntry(changes: readonly Change[]): Promise<void> {
     const entry = await createOutboxEntry(this.storage, this.clock, changes);
     const line = formatOutboxLine(entry);
-    const isNewSegment = this.openSegmentText === null || this.openSegmentText.length >= MAX_SEGMENT_LENGTH;
-    const index = isNewSegment ? this.lastSegmentIndex + 1 : this.lastSegmentIndex;
-    const text = isNewSegment ? line : `${this.openSegmentText}\n${line}`;
+    const lastSegment = this.segments.at(-1);
+    const openSegment = this.openSegmentText === null ? undefined : lastSegment;
+    const segment = openSegment ?? { index: (lastSegment?.index ?? -1) + 1, entries: [] };
+    const text = openSegment ? `${this.openSegmentText}\n${line}` : line;
 
-    await this.storage.writeValue(KEY_PREFIX + index, text);
+    await this.storage.writeValue(KEY_PREFIX + segment.index, text);
 
-    const segment = isNewSegment ? this.addSegment(index) : this.segments[this.segments.length - 1];
-    segment.entries.push(entry);
+    if (!openSegment) this.segments.push(segment);
+    segment.entries = [...segment.entries, entry];
     this.entryCount++;
-    this.openSegmentText = text;
+    this.openSegmentText = text.length < MAX_SEGMENT_LENGTH ? text : null;
   }
 
   /** Sends later entries to a new segment, so that the returned changes can be removed as whole segments. */
   sealChanges(): SealedChanges {
     this.openSegmentText = null;
-    return { changes: this.listChanges(), lastSegmentIndex: this.lastSegmentIndex };
+    return { changes: this.listChanges(), segmentCount: this.segments.length };
   }
 
-  async removeChanges({ lastSegmentIndex }: SealedChanges): Promise<void> {
-    const removedSegments = this.segments.filter((segment) => segment.index <= lastSegmentIndex);
-    if (removedSegments.length === 0) return;
-
+  async removeChanges({ segmentCount }: SealedChanges): Promise<void> {
+    if (segmentCount === 0) return;
+    const removedKeys: string[] = [];
     // Oldest first, so that an interruption never leaves a review without the undo that followed it.
-    await this.storage.removeValues(removedSegments.map((segment) => KEY_PREFIX + segment.index));
-    this.segments = this.segments.slice(removedSegments.length);
+    for (const { index } of this.segments.slice(0, segmentCount)) {
+      if (index < REUSED_SEGMENT_COUNT) await this.storage.writeValue(KEY_PREFIX + index, '');
+      else removedKeys.push(KEY_PREFIX + index);
+    }
+    await this.storage.removeValues(removedKeys);
+
+    this.segments.splice(0, segmentCount);
     const entries = this.listEntries();
     this.entryCount = entries.length;
     await this.storage.deleteUnreferencedFiles(
@@ -103,14 +102,30 @@ export class Outbox {
     );
   }
 
+  /** Validates every change, which loading does not. The next sync removes the discarded ones from the storage. */
+  discardInvalidChanges(): void {
+    for (const segment of this.segments) {
+      segment.entries = segment.entries.map(({ changes, file }) => ({
+        changes: changes.filter((change) => changeSchema.safeParse(change).success),
+        file,
+      }));
+    }
+  }
+
   private listEntries(): OutboxEntry[] {
     return this.segments.flatMap((segment) => segment.entries);
   }
 
-  private addSegment(index: number): Segment {
-    const segment = { index, entries: [] };
-    this.segments.push(segment);
-    this.lastSegmentIndex = index;
-    return segment;
+  private async readEntries(segmentText: string): Promise<OutboxEntry[]> {
+    const entries: OutboxEntry[] = [];
+    for (const line of segmentText.split('\n')) {
+      try {
+        entries.push(await readOutboxEntry(this.storage, this.clock, line));
+      } catch (error) {
+        if (!isCorruptDataError(error)) throw error;
+        this.unreadableEntryCount++;
+      }
+    }
+    return entries;
   }
 }

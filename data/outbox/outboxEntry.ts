@@ -7,7 +7,7 @@ import {
   fileReferenceSchema,
   parseStoredJson,
 } from '@/data/DatabaseStorage';
-import { type Change, changeSchema } from '@/domain/sync/changes';
+import type { Change } from '@/domain/sync/changes';
 import type { Clock } from '@/services/clock';
 
 export const OUTBOX_DIRECTORY = 'outbox';
@@ -22,9 +22,11 @@ export interface OutboxEntry {
   readonly file: FileReference | null;
 }
 
-const lineSchema = z.union([z.array(changeSchema), fileReferenceSchema]);
-// Validating every change of a file would cost ten times its parse. The file's length is checked instead.
-const fileLineSchema = z.tuple([changeSchema], z.custom<Change>());
+// A change is validated before it is stored and again by the server. Start-up checks only the shape.
+const changeListSchema = z.custom<Change[]>(
+  (value) => Array.isArray(value) && value.every((change) => typeof change?.type === 'string'),
+);
+const lineSchema = z.union([changeListSchema, fileReferenceSchema]);
 
 export async function createOutboxEntry(
   storage: DatabaseStorage,
@@ -51,7 +53,7 @@ export async function readOutboxEntry(
 
   const changes: Change[] = [];
   for (const fileLine of (await storage.readFile(content)).split('\n')) {
-    changes.push(...parseStoredJson(fileLine, fileLineSchema, content.path));
+    changes.push(...parseStoredJson(fileLine, changeListSchema, content.path));
     await clock.yieldToEventLoop();
   }
   return { changes, file: content };

@@ -1,90 +1,92 @@
-import { type DueKey, NEW_KEY, SUSPENDED_NEW_KEY } from '@/data/checkpoint/progressRow';
+import {
+  type DueKey,
+  NEW_KEY,
+  SUSPENDED_NEW_KEY,
+  SUSPENDED_STUDIED_KEY,
+} from '@/data/checkpoint/progressRow';
+import type { ProgressSection } from '@/data/checkpoint/ProgressSection';
+import { MINUTE_MS } from '@/domain/localDate';
 import type { CardTotals } from '@/domain/studyQueue';
 
-/** A multiset of due keys. Of the due times it keeps only those before `dayEndsAt`, sorted. */
-class DueKeySet {
-  studiedCount: number = 0;
-  suspendedNewCount: number = 0;
-  readonly dueTimes: number[];
-
-  constructor(
-    private readonly dayEndsAt: number,
-    keyLists: readonly (readonly DueKey[])[],
-  ) {
-    const dueTimes = keyLists.flatMap((keys) => this.countKeys(keys));
-    // A typed array sorts numbers without calling a comparator, which is what a sort costs in an interpreter.
-    this.dueTimes = Array.from(new Float64Array(dueTimes).sort());
-  }
-
-  addKey(key: DueKey): void {
-    for (const dueAt of this.countKeys([key])) this.dueTimes.splice(this.countDueTimes(dueAt), 0, dueAt);
-  }
-
-  /** How many due times are at or before `time`. */
-  countDueTimes(time: number): number {
-    let lowIndex = 0;
-    let highIndex = this.dueTimes.length;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.dueTimes[middleIndex] <= time) lowIndex = middleIndex + 1;
-      else highIndex = middleIndex;
-    }
-    return lowIndex;
-  }
-
-  /** Adds `keys` to the counts and returns their due times before `dayEndsAt`. Start-up runs it on every item. */
-  private countKeys(keys: readonly DueKey[]): number[] {
-    const { dayEndsAt } = this;
-    const dueTimes: number[] = [];
-    this.studiedCount += keys.length;
-    for (let index = 0, keyCount = keys.length; index < keyCount; index++) {
-      const key = keys[index];
-      if (key >= dayEndsAt) continue;
-      if (key >= 0) dueTimes.push(key);
-      else if (key === NEW_KEY || key === SUSPENDED_NEW_KEY) this.studiedCount--;
-      if (key === SUSPENDED_NEW_KEY) this.suspendedNewCount++;
-    }
-    return dueTimes;
-  }
-}
+const WINDOW_MS = 5 * MINUTE_MS;
 
 /**
- * One course's counts for one day, as the due keys that its items have had minus those that were replaced. A
- * grade therefore updates the counts without visiting the other items.
+ * One course's counts during a short window of time. Only the due times inside the window are kept one by one, so
+ * neither building the counts nor updating them after a grade visits every item.
  */
 export class CourseCounter {
-  private readonly addedKeys: DueKeySet;
-  private readonly replacedKeys: DueKeySet;
+  private studiedCount = 0;
+  private suspendedNewCount = 0;
+  private dueBeforeWindowCount = 0;
+  private dueBeforeDayEndCount = 0;
+  private readonly countsByDueTime = new Map<number, number>();
+  private readonly windowEndsAt: number;
 
   constructor(
-    readonly dayEndsAt: number,
-    addedKeyLists: readonly (readonly DueKey[])[],
-    replacedKeys: readonly DueKey[],
+    private readonly windowStartsAt: number,
+    private readonly dayEndsAt: number,
   ) {
-    this.addedKeys = new DueKeySet(dayEndsAt, addedKeyLists);
-    this.replacedKeys = new DueKeySet(dayEndsAt, [replacedKeys]);
+    this.windowEndsAt = Math.min(windowStartsAt + WINDOW_MS, dayEndsAt);
   }
 
-  replaceKey(previousKey: DueKey, key: DueKey): void {
-    this.replacedKeys.addKey(previousKey);
-    this.addedKeys.addKey(key);
+  coversTime(now: number, dayEndsAt: number): boolean {
+    return dayEndsAt === this.dayEndsAt && this.windowStartsAt <= now && now < this.windowEndsAt;
+  }
+
+  /** A negative `itemCount` removes items. */
+  addItems(dueKey: DueKey, itemCount: number): void {
+    if (dueKey === NEW_KEY || itemCount === 0) return;
+    if (dueKey === SUSPENDED_NEW_KEY) {
+      this.suspendedNewCount += itemCount;
+      return;
+    }
+    this.studiedCount += itemCount;
+    if (dueKey === SUSPENDED_STUDIED_KEY || dueKey >= this.dayEndsAt) return;
+
+    this.dueBeforeDayEndCount += itemCount;
+    if (dueKey < this.windowStartsAt) {
+      this.dueBeforeWindowCount += itemCount;
+    } else if (dueKey < this.windowEndsAt) {
+      this.countsByDueTime.set(dueKey, (this.countsByDueTime.get(dueKey) ?? 0) + itemCount);
+    }
+  }
+
+  /** Each range of due times outside the window is counted by binary search, and added under one time in it. */
+  addSection(section: ProgressSection): void {
+    const firstDueIndex = this.addItemsBelow(section, 0, 0);
+    const windowStartIndex = section.countItemsBefore(this.windowStartsAt);
+    const windowEndIndex = this.addItemsBelow(section, windowStartIndex, this.windowEndsAt);
+    const dayEndIndex = section.countItemsBefore(this.dayEndsAt);
+    this.addItems(0, windowStartIndex - firstDueIndex);
+    this.addItems(this.windowEndsAt, dayEndIndex - windowEndIndex);
+    this.addItems(this.dayEndsAt, section.itemCount - dayEndIndex);
   }
 
   getTotals(now: number, cardCount: number): CardTotals {
-    const { addedKeys, replacedKeys } = this;
-    const dueCount = addedKeys.countDueTimes(now) - replacedKeys.countDueTimes(now);
-    const studiedCount = addedKeys.studiedCount - replacedKeys.studiedCount;
-    const suspendedNewCount = addedKeys.suspendedNewCount - replacedKeys.suspendedNewCount;
+    let dueCount = this.dueBeforeWindowCount;
+    this.countsByDueTime.forEach((itemCount, dueAt) => {
+      if (dueAt <= now) dueCount += itemCount;
+    });
     return {
       dueCount,
-      dueLaterTodayCount: addedKeys.dueTimes.length - replacedKeys.dueTimes.length - dueCount,
-      unseenCount: Math.max(0, cardCount - studiedCount - suspendedNewCount),
-      studiedCount,
+      dueLaterTodayCount: this.dueBeforeDayEndCount - dueCount,
+      unseenCount: Math.max(0, cardCount - this.studiedCount - this.suspendedNewCount),
+      studiedCount: this.studiedCount,
     };
   }
 
   /** No card falls due after `now` and before the returned time. */
   getNextChangeTime(now: number): number {
-    return this.addedKeys.dueTimes[this.addedKeys.countDueTimes(now)] ?? this.dayEndsAt;
+    if (this.getTotals(now, 0).dueLaterTodayCount === 0) return this.dayEndsAt;
+    return Math.min(this.windowEndsAt, ...[...this.countsByDueTime.keys()].filter((dueAt) => dueAt > now));
+  }
+
+  /** Adds the items from `startIndex` whose due key is below `endKey`, and returns the index after them. */
+  private addItemsBelow(section: ProgressSection, startIndex: number, endKey: DueKey): number {
+    let index = startIndex;
+    for (; index < section.itemCount && section.getDueKey(index) < endKey; index++) {
+      this.addItems(section.getDueKey(index), 1);
+    }
+    return index;
   }
 }

@@ -81,7 +81,8 @@ export class CourseView {
 
   setItem(cardId: string, item: ReviewItem | null): void {
     if (this.counter && this.isCounted(cardId)) {
-      this.counter.replaceKey(getDueKey(this.getItem(cardId)), getDueKey(item));
+      this.counter.addItems(getDueKey(this.getItem(cardId)), -1);
+      this.counter.addItems(getDueKey(item), 1);
     }
     this.pendingItems.set(cardId, item);
   }
@@ -96,12 +97,12 @@ export class CourseView {
 
   /** Like `collectItems`, but decodes no row. */
   collectDueKeys(): Promise<Map<string, DueKey>> {
-    return this.collectValues((section) => section.dueKeys, getDueKey);
+    return this.collectValues((section) => section.listDueKeys(), getDueKey);
   }
 
   /** Needs the cards loaded only if the course has orphan items. */
-  getCounter(dayEndsAt: number): CourseCounter {
-    if (this.counter?.dayEndsAt !== dayEndsAt) this.counter = this.createCounter(dayEndsAt);
+  getCounter(now: number, dayEndsAt: number): CourseCounter {
+    if (!this.counter?.coversTime(now, dayEndsAt)) this.counter = this.createCounter(now, dayEndsAt);
     return this.counter;
   }
 
@@ -110,23 +111,22 @@ export class CourseView {
     return !this.storedCards.isLoaded || this.getLiveCard(cardId) !== undefined;
   }
 
-  private createCounter(dayEndsAt: number): CourseCounter {
+  private createCounter(now: number, dayEndsAt: number): CourseCounter {
     const { courseId, hasOrphanItems } = this;
-    const storedKeyLists = this.progress.listSections(courseId).map((section) => {
-      if (!hasOrphanItems) return section.dueKeys;
-      const cardIds = section.listCardIds();
-      return section.dueKeys.filter((_, index) => this.isCounted(cardIds[index]));
-    });
-
-    const pendingKeys: DueKey[] = [];
-    const replacedKeys: DueKey[] = [];
-    for (const [cardId, item] of this.pendingItems) {
-      const isCounted = this.isCounted(cardId);
-      if (isCounted) pendingKeys.push(getDueKey(item));
-      if (isCounted || !hasOrphanItems)
-        replacedKeys.push(getDueKey(this.progress.getItem({ courseId, cardId })));
+    const counter = new CourseCounter(now, dayEndsAt);
+    for (const section of this.progress.listSections(courseId)) {
+      counter.addSection(section);
+      if (!hasOrphanItems) continue;
+      section.listCardIds().forEach((cardId, index) => {
+        if (!this.isCounted(cardId) && !this.pendingItems.has(cardId))
+          counter.addItems(section.getDueKey(index), -1);
+      });
     }
-    return new CourseCounter(dayEndsAt, [...storedKeyLists, pendingKeys], replacedKeys);
+    for (const [cardId, item] of this.pendingItems) {
+      counter.addItems(getDueKey(this.progress.getItem({ courseId, cardId })), -1);
+      if (this.isCounted(cardId)) counter.addItems(getDueKey(item), 1);
+    }
+    return counter;
   }
 
   private async collectValues<Value>(

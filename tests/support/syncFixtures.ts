@@ -77,3 +77,19 @@ export async function readUserData(database) {
     dailyStats: await database.listDailyStats({ startDate: '2000-01-01', endDate: '2100-01-01' }),
   };
 }
+
+/** Counts the cards one by one, as a reference for the overview's incremental counts. */
+export async function countCardsByState(database, now, dayEndsAt) {
+  const entries = (await readUserData(database)).cards.flat();
+  const activeSchedules = entries
+    .filter((entry) => !entry.reviewItem?.isSuspended)
+    .map((entry) => entry.reviewItem?.schedule);
+  return {
+    dueCount: activeSchedules.filter((schedule) => schedule?.dueAt <= now).length,
+    dueLaterTodayCount: activeSchedules.filter(
+      (schedule) => schedule?.dueAt > now && schedule.dueAt < dayEndsAt,
+    ).length,
+    unseenCount: activeSchedules.filter((schedule) => !schedule).length,
+    studiedCount: entries.filter((entry) => entry.reviewItem?.schedule).length,
+  };
+}
