@@ -1,3 +1,4 @@
+import type { AiHistory } from './aiHistory';
 import type { AppSettings } from './appSettings';
 import type { AudioPlayer } from './audioPlayer';
 import type { Auth } from './auth';
@@ -10,6 +11,7 @@ import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
+import type { Recorder } from './recorder';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 import type { SyncBackend } from './syncBackend';
@@ -23,6 +25,7 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
+  readonly recorder: Recorder;
   readonly audioPlayer: AudioPlayer;
   readonly textToSpeech: TextToSpeech;
   readonly documentPicker: DocumentPicker;
@@ -33,6 +36,7 @@ export interface DeviceServices {
 export interface RemoteServices {
   readonly auth: Auth;
   readonly backend: Backend;
+  readonly aiHistory: AiHistory;
   readonly catalog: Catalog;
   readonly syncBackend: SyncBackend;
   readonly userDocuments: UserDocuments;

@@ -1,5 +1,6 @@
 import type { UserDatabase } from '@/data/userDatabase';
 
+import { createAiStores, type AiStores } from './ai/createAiStores';
 import { createBillingStore, type BillingStore } from './billing/billingStore';
 import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -10,6 +11,7 @@ import type { UserStoreDependencies } from './userStoreDependencies';
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly aiStores: AiStores;
   readonly billingStore: BillingStore;
   readonly downloadsStore: DownloadsStore;
   readonly draftStore: DraftStore;
@@ -23,6 +25,7 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    aiStores: createAiStores(dependencies),
     billingStore: createBillingStore(dependencies),
     downloadsStore: createDownloadsStore(dependencies),
     draftStore: createDraftStore(dependencies),

@@ -10,6 +10,7 @@ import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStorage } from './browserFileStorage';
 import { createBrowserLayoutDirection } from './browserLayoutDirection';
 import { browserNetwork } from './browserNetwork';
+import { browserRecorder } from './browserRecorder';
 import { browserSharing } from './browserSharing';
 import { browserSqlite } from './browserSqlite';
 
@@ -33,6 +34,7 @@ export function createBrowserServices(): DeviceServices & RemoteServices {
     fileStorage: browserFileStorage,
     layoutDirection: createBrowserLayoutDirection(),
     network: browserNetwork,
+    recorder: browserRecorder,
     documentPicker: browserDocumentPicker,
     sharing: browserSharing,
     sqlite: browserSqlite,

@@ -4,14 +4,14 @@ import { FakeStoreGateway } from '@/dev/billing/FakeStoreGateway';
 import { createServerDependencies } from '@/functions/src/common/createServerDependencies';
 import { createFunctions } from '@/functions/src/createFunctions';
 
-import { createEspeakSynthesizer } from './createEspeakSynthesizer';
 import { devMediaSettings } from './devMediaSettings';
+import { selectDevModels } from './selectDevModels';
 
 const serverDependencies = createServerDependencies(initializeApp());
 
 module.exports = createFunctions({
   ...serverDependencies,
+  ...selectDevModels(process.env),
   loadStoreGateway: async () => new FakeStoreGateway(serverDependencies),
   mediaSettings: devMediaSettings,
-  speechSynthesizer: createEspeakSynthesizer(),
 });

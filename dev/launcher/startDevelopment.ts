@@ -35,6 +35,9 @@ function waitForever(): Promise<never> {
   return new Promise(() => undefined);
 }
 
+// Tests never set this, so they cannot reach a model that is configured in the developer's environment.
+process.env.WORDTIDE_ALLOW_REAL_MODELS = 'true';
+
 const backendOptions = {
   host: flags.phone ? '0.0.0.0' : LOOPBACK_HOST,
   ports: DEFAULT_EMULATOR_PORTS,

@@ -1,4 +1,6 @@
 import { createAccessCodeFunctions } from './accessCodes/createAccessCodeFunctions';
+import { createAiFunctions } from './ai/createAiFunctions';
+import type { AiDependencies } from './ai/models';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import type { BillingDependencies } from './billing/storeGateway';
 import { createCatalogFunctions } from './catalog/createCatalogFunctions';
@@ -10,7 +12,10 @@ import { createPublishingFunctions } from './publishing/createPublishingFunction
 import { createReportFunctions } from './reports/createReportFunctions';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
-export type FunctionDependencies = BillingDependencies & CatalogDependencies & MediaDependencies;
+export type FunctionDependencies = AiDependencies &
+  BillingDependencies &
+  CatalogDependencies &
+  MediaDependencies;
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(dependencies: FunctionDependencies): Record<string, unknown> {
@@ -23,5 +28,6 @@ export function createFunctions(dependencies: FunctionDependencies): Record<stri
     ...createReportFunctions(dependencies),
     ...createBillingFunctions(dependencies),
     ...createAccessCodeFunctions(dependencies),
+    ...createAiFunctions(dependencies),
   };
 }

@@ -1,17 +1,28 @@
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 
+import { createConfiguredModels } from './ai/createConfiguredModels';
 import { createStoreGatewayLoader } from './billing/createStoreGatewayLoader';
 import { createServerDependencies } from './common/createServerDependencies';
 import { createFunctions } from './createFunctions';
 import { createMediaSettings } from './media/mediaSettings';
 
-setGlobalOptions({ secrets: ['APP_STORE_PRIVATE_KEY', 'MEDIA_SIGNING_KEY'] });
+setGlobalOptions({
+  secrets: [
+    'AI_CHAT_API_KEY',
+    'AI_MODERATION_API_KEY',
+    'AI_SPEECH_API_KEY',
+    'AI_TRANSCRIPTION_API_KEY',
+    'APP_STORE_PRIVATE_KEY',
+    'MEDIA_SIGNING_KEY',
+  ],
+});
 
 // Secrets exist only at run time, not while the CLI loads this file to deploy it. The getters defer each
 // setting to its first use, so a missing one fails only the functions that need it, with its name.
 module.exports = createFunctions({
   ...createServerDependencies(initializeApp()),
+  ...createConfiguredModels(process.env),
   loadStoreGateway: createStoreGatewayLoader(process.env),
   get mediaSettings() {
     return createMediaSettings(process.env);

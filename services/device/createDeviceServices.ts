@@ -8,6 +8,7 @@ import { deviceSharing } from './deviceSharing';
 import { deviceSqlite } from './deviceSqlite';
 import { expoAudioPlayer } from './expoAudioPlayer';
 import { expoFileStorage } from './expoFileStorage';
+import { expoRecorder } from './expoRecorder';
 import { expoTextToSpeech } from './expoTextToSpeech';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
 import { netInfoNetwork } from './netInfoNetwork';
@@ -21,6 +22,7 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
+    recorder: expoRecorder,
     audioPlayer: expoAudioPlayer,
     textToSpeech: expoTextToSpeech,
     documentPicker: deviceDocumentPicker,

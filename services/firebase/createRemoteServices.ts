@@ -1,5 +1,6 @@
 import type { RemoteServices } from '@/services/services';
 
+import { createFirebaseAiHistory } from './firebaseAiHistory';
 import { createFirebaseAuth } from './firebaseAuth';
 import { createFirebaseBackend } from './firebaseBackend';
 import { createFirebaseCatalog } from './firebaseCatalog';
@@ -11,6 +12,7 @@ export function createRemoteServices(client: FirebaseClient): RemoteServices {
   return {
     auth: createFirebaseAuth(client),
     backend: createFirebaseBackend(client),
+    aiHistory: createFirebaseAiHistory(client),
     catalog: createFirebaseCatalog(client),
     syncBackend: createFirebaseSyncBackend(client),
     userDocuments: createFirebaseUserDocuments(client),
