@@ -37,9 +37,7 @@ export function CardDetails({ studyCard: { card, course } }: { studyCard: StudyC
           <AppText variant="label" color="textMuted">
             {t('study.note')}
           </AppText>
-          <AppText variant="caption" lang={course.langFrom}>
-            {card.note}
-          </AppText>
+          <AppText lang={course.langFrom}>{card.note}</AppText>
         </View>
       )}
     </View>

@@ -16,8 +16,9 @@ const TEXT_SIZES: readonly { variant: TextVariant; maxLength: number; maxWordLen
 const MAX_CENTERED_LENGTH = 140;
 const MAX_COMPACT_HEADING_LENGTH = 50;
 
-/** A short word with Han characters, whose strokes need a larger size than letters do. */
-const SHORT_HAN_WORD_PATTERN = /^(?=.*\p{Script=Han}).{1,4}$/u;
+/** A short Chinese, Japanese or Korean word, whose strokes need a larger size than letters do. */
+const SHORT_CJK_WORD_PATTERN =
+  /^(?=.*[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]).{1,4}$/u;
 
 function selectTextVariant(text: string): TextVariant {
   const longestWordLength = Math.max(...text.split(/\s/).map((word) => word.length));
@@ -58,7 +59,7 @@ export function CardSideText({
         variant={isCompact ? selectCompactTextVariant(text) : selectTextVariant(text)}
         color={isAnswer && !isParagraph ? 'accent' : 'text'}
         align={align}
-        style={SHORT_HAN_WORD_PATTERN.test(text) && (isCompact ? styles.compactHanWord : styles.hanWord)}
+        style={SHORT_CJK_WORD_PATTERN.test(text) && (isCompact ? styles.compactCjkWord : styles.cjkWord)}
       >
         {text}
       </AppText>
@@ -73,8 +74,8 @@ export function CardSideText({
 
 const styles = StyleSheet.create({
   side: { gap: SPACING.xs },
-  hanWord: { fontSize: 56, lineHeight: 72 },
-  compactHanWord: { fontSize: 34, lineHeight: 44 },
+  cjkWord: { fontSize: 56, lineHeight: 72 },
+  compactCjkWord: { fontSize: 34, lineHeight: 44 },
   // A reading is a romanization or kana, even for a right-to-left language.
   phoneticReading: { direction: 'ltr', writingDirection: 'ltr' },
 });
