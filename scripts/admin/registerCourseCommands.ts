@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 
+import { buildPublisherCourses } from '@/content/buildPublisherCourses';
 import type { CourseSource } from '@/domain/catalog/courseSource';
 import {
   getCatalogCollection,
@@ -35,6 +36,13 @@ export function registerCourseCommands(program: Command, dependencies: ServerDep
     .description('create or update publisher courses from course directories')
     .action(async (directories: string[]) => {
       await importAndReport(dependencies, await Promise.all(directories.map(readCourseDirectory)));
+    });
+
+  courses
+    .command('import-content')
+    .description('create or update the publisher courses that are built from content/')
+    .action(async () => {
+      await importAndReport(dependencies, await buildPublisherCourses());
     });
 
   courses

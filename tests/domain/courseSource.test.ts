@@ -21,6 +21,7 @@ test.each([
   [{ cardKind: 'image', cards: [{ ...CARD, imageFile: undefined }] }, 'cardKind "image" requires imageFile'],
   [{ cardKind: 'kids', cardCount: 3 }, 'requires at least 4 cards'],
   [{ productId: 'course.cats' }, 'manifest.productId: requires premium'],
+  [{ productId: 'premium_monthly', premium: true }, 'not the subscription'],
   [{ langTo: 'english' }, 'manifest.langTo: Invalid option'],
   [{ premium: undefined }, 'manifest.premium: Invalid input'],
 ])('source %# is refused', (options, expectedMessage) => {

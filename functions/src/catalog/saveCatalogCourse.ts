@@ -11,8 +11,8 @@ export const MAX_PAGE_BYTES = 1_000_000;
 export const MAX_COURSE_TEXT_BYTES = 5_000_000;
 
 // Synthesized MP3 at 32 kbit/s, as a linear function of the text's length.
-const SPEECH_BASE_BYTES = 2000;
-const SPEECH_BYTES_PER_TEXT_BYTE = 200;
+const SPEECH_BASE_BYTES = 1200;
+const SPEECH_BYTES_PER_TEXT_BYTE = 130;
 
 /** The fields of an entry that do not derive from its cards. */
 export type CourseDetails = Omit<
