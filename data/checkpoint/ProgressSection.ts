@@ -9,6 +9,11 @@ const DUE_KEY_WIDTH = 10;
 
 export type SectionColumns = readonly [dueKeyColumn: string, cardIdColumn: string, rowColumn: string];
 
+/** Encoded times compare as strings in the order of the times, and above the negative due keys. */
+export function encodeDueKey(dueKey: DueKey): string {
+  return dueKey.toString(RADIX).padStart(DUE_KEY_WIDTH);
+}
+
 /**
  * The review items of one course in one shard, as three parallel text columns sorted by due key. The due keys have
  * a fixed width, so they are searched without being parsed. The other columns are split when first needed. Immutable.
@@ -35,13 +40,15 @@ export class ProgressSection {
     return this.listCardIds().map((_, index) => this.getDueKey(index));
   }
 
-  /** How many items have a due key below `time`. */
-  countItemsBefore(time: number): number {
+  /** How many items have a due key below `encodedTime`, a result of `encodeDueKey`. */
+  countItemsBefore(encodedTime: string): number {
+    const column = this.columns[0];
     let lowIndex = 0;
     let highIndex = this.itemCount;
     while (lowIndex < highIndex) {
       const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.getDueKey(middleIndex) < time) lowIndex = middleIndex + 1;
+      const offset = middleIndex * DUE_KEY_WIDTH;
+      if (column.slice(offset, offset + DUE_KEY_WIDTH) < encodedTime) lowIndex = middleIndex + 1;
       else highIndex = middleIndex;
     }
     return lowIndex;
@@ -75,7 +82,7 @@ export class ProgressSection {
     records.sort((first, second) => first.dueKey - second.dueKey);
 
     return new ProgressSection(this.courseId, [
-      records.map(({ dueKey }) => dueKey.toString(RADIX).padStart(DUE_KEY_WIDTH)).join(''),
+      records.map(({ dueKey }) => encodeDueKey(dueKey)).join(''),
       records.map(({ cardId }) => cardId).join(CELL_SEPARATOR),
       records.map(({ row }) => row).join(CELL_SEPARATOR),
     ]);

@@ -4,7 +4,7 @@ import {
   SUSPENDED_NEW_KEY,
   SUSPENDED_STUDIED_KEY,
 } from '@/data/checkpoint/progressRow';
-import type { ProgressSection } from '@/data/checkpoint/ProgressSection';
+import { encodeDueKey, type ProgressSection } from '@/data/checkpoint/ProgressSection';
 import { MINUTE_MS } from '@/domain/localDate';
 import type { CardTotals } from '@/domain/studyQueue';
 
@@ -21,12 +21,16 @@ export class CourseCounter {
   private dueBeforeDayEndCount = 0;
   private readonly countsByDueTime = new Map<number, number>();
   private readonly windowEndsAt: number;
+  private readonly encodedWindowStart: string;
+  private readonly encodedDayEnd: string;
 
   constructor(
     private readonly windowStartsAt: number,
     private readonly dayEndsAt: number,
   ) {
     this.windowEndsAt = Math.min(windowStartsAt + WINDOW_MS, dayEndsAt);
+    this.encodedWindowStart = encodeDueKey(Math.ceil(windowStartsAt));
+    this.encodedDayEnd = encodeDueKey(dayEndsAt);
   }
 
   coversTime(now: number, dayEndsAt: number): boolean {
@@ -54,9 +58,9 @@ export class CourseCounter {
   /** Each range of due times outside the window is counted by binary search, and added under one time in it. */
   addSection(section: ProgressSection): void {
     const firstDueIndex = this.addItemsBelow(section, 0, 0);
-    const windowStartIndex = section.countItemsBefore(this.windowStartsAt);
+    const windowStartIndex = section.countItemsBefore(this.encodedWindowStart);
     const windowEndIndex = this.addItemsBelow(section, windowStartIndex, this.windowEndsAt);
-    const dayEndIndex = section.countItemsBefore(this.dayEndsAt);
+    const dayEndIndex = section.countItemsBefore(this.encodedDayEnd);
     this.addItems(0, windowStartIndex - firstDueIndex);
     this.addItems(this.windowEndsAt, dayEndIndex - windowEndIndex);
     this.addItems(this.dayEndsAt, section.itemCount - dayEndIndex);

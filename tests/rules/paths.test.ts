@@ -57,6 +57,8 @@ test.each([
   'mediaFiles',
   'accessCodes',
   'purchases',
+  'billingAccounts',
+  'rateLimits',
   'signInCodes',
   'passkeys',
   'contentReports',
