@@ -43,15 +43,14 @@ export const chatThreadSchema = z.object({
   /** The language of translations, glosses, reasons and the assistant's answers. */
   nativeLang: z.string(),
   level: levelSchema,
-  /** A ScenarioId or the user's own description. */
+  /** A ScenarioId or the user's own description. Null for the assistant. */
   scenario: z.string().nullable(),
   /** The card that an assistant thread is about. */
   card: cardTextSchema.nullable(),
   practiceWords: z.array(z.string()),
   /** The entries of `practiceWords` that the user has used. */
   usedWords: z.array(z.string()),
-  /** The start of a conversation's latest reply, or of an assistant thread's latest question. */
-  preview: z.string(),
+  firstMessagePreview: z.string(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -61,15 +60,21 @@ export type Sentence = Readonly<z.infer<typeof sentenceSchema>>;
 export type Correction = Readonly<z.infer<typeof correctionSchema>>;
 export type ChatMessage = Readonly<z.infer<typeof chatMessageSchema>>;
 export type ChatThread = Readonly<z.infer<typeof chatThreadSchema>>;
+export type ThreadLanguages = Pick<ChatThread, 'mode' | 'lang' | 'nativeLang'>;
+
+export function getMessageLanguage({ mode, lang, nativeLang }: ThreadLanguages): string {
+  return mode === 'assistant' ? nativeLang : lang;
+}
 
 export function createCorrectionCard({ text, translation, reason }: Correction): CardText {
   return { front: text, back: translation, example: '', note: reason };
 }
 
-/** Full-width punctuation includes its own spacing. */
+/** Appends a space, except after full-width punctuation, which includes its own. */
+export function appendSentenceSeparator(text: string): string {
+  return /[。！？」』]$/.test(text) ? text : `${text} `;
+}
+
 export function joinSentences(texts: readonly string[]): string {
-  return texts
-    .map((text) => (/[。！？」』]$/.test(text) ? text : `${text} `))
-    .join('')
-    .trimEnd();
+  return texts.map(appendSentenceSeparator).join('').trimEnd();
 }

@@ -50,6 +50,7 @@ const recordedAudioSchema = z.object({
 });
 
 export type RecordedAudio = Readonly<z.infer<typeof recordedAudioSchema>>;
+export type TextOrAudio = { readonly text: string } | RecordedAudio;
 
 const userInputSchema = z.object({
   text: messageTextSchema.optional(),

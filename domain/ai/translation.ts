@@ -20,6 +20,12 @@ export const languagePairSchema = translationSchema.pick({ srcLang: true, dstLan
 export type Translation = Readonly<z.infer<typeof translationSchema>>;
 export type LanguagePair = Readonly<z.infer<typeof languagePairSchema>>;
 
+/** From the user's language into the one being learned. If they are equal, the target is a common other one. */
+export function getDefaultLanguagePair(nativeLang: string, targetLang: string): LanguagePair {
+  const otherLang = nativeLang === 'en' ? 'es' : 'en';
+  return { srcLang: nativeLang, dstLang: targetLang === nativeLang ? otherLang : targetLang };
+}
+
 export function swapLanguages({ srcLang, dstLang }: LanguagePair): LanguagePair {
   return { srcLang: dstLang, dstLang: srcLang };
 }

@@ -1,6 +1,6 @@
 import type { CardText } from '@/domain/card';
 
-import type { Sentence } from './chat';
+import { appendSentenceSeparator, type Sentence } from './chat';
 
 /** Indexes into a sentence's `words`, both inclusive. */
 export interface WordRange {
@@ -46,11 +46,8 @@ export function createSelectionCard(sentence: Sentence, { firstIndex, lastIndex 
   };
 }
 
-/**
- * Splits a sentence into one part per word, for line wrapping. Punctuation stays with the word that it
- * touches, and an opening mark in unspaced text with the next word.
- */
-export function splitAtWords({ text, words }: Sentence): string[] {
+/** Punctuation stays with the word that it touches, and an opening mark with the next word. */
+function splitAtWords({ text, words }: Sentence): string[] {
   const startIndexes = words.map(({ start }, wordIndex) => {
     if (wordIndex === 0) return 0;
     const gap = text.slice(words[wordIndex - 1].end, start);
@@ -58,4 +55,11 @@ export function splitAtWords({ text, words }: Sentence): string[] {
     return start - prefix.length;
   });
   return startIndexes.map((startIndex, wordIndex) => text.slice(startIndex, startIndexes[wordIndex + 1]));
+}
+
+/** Splits each sentence into one part per word, for line wrapping. The parts include all spaces and marks. */
+export function splitReply(sentences: readonly Sentence[]): string[][] {
+  return sentences.map((sentence) =>
+    splitAtWords({ ...sentence, text: appendSentenceSeparator(sentence.text) }),
+  );
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ChatMessage, ChatThread } from '@/domain/ai/chat';
-import { aiRequestContract, type AiSuccess, type RecordedAudio } from '@/domain/ai/contracts';
+import { aiRequestContract, type AiSuccess, type TextOrAudio } from '@/domain/ai/contracts';
 import type { RequestInput, ResponseOf } from '@/domain/callable';
 import type { Services } from '@/services/services';
 
@@ -9,7 +9,7 @@ import type { AiOutcome } from './aiRequestStore';
 import type { AiStores } from './createAiStores';
 import { createHistoryListStore, type HistoryListStore } from './historyListStore';
 
-export type ChatInput = { readonly text: string } | { readonly isOpening: true } | RecordedAudio;
+export type ChatInput = TextOrAudio | { readonly isOpening: true };
 export type ChatReply = Extract<ResponseOf<typeof aiRequestContract>, AiSuccess>;
 
 /** What a new thread is created with. */

@@ -5,6 +5,7 @@ import type { RequestOf } from '@/domain/callable';
 import type { UserStoreDependencies } from '@/stores/userStoreDependencies';
 
 import { type AiRequestStore, createAiRequestStore } from './aiRequestStore';
+import { createCardGenerator, type GenerateCards } from './createCardGenerator';
 import { createHistoryListStore, type HistoryListStore } from './historyListStore';
 import { createTranslatorStore, type TranslatorStore } from './translatorStore';
 
@@ -15,6 +16,7 @@ export interface AiStores {
   readonly threadListStore: HistoryListStore<ChatThread>;
   readonly translationListStore: HistoryListStore<Translation>;
   readonly translatorStore: TranslatorStore;
+  readonly generateCards: GenerateCards;
   /** Rejects with a BackendError. */
   deleteRecord(reference: AiRecordReference): Promise<void>;
 }
@@ -33,6 +35,7 @@ export function createAiStores(dependencies: UserStoreDependencies): AiStores {
     threadListStore,
     translationListStore,
     translatorStore: createTranslatorStore(dependencies, requestStore, translationListStore),
+    generateCards: createCardGenerator(dependencies, requestStore),
 
     async deleteRecord(reference) {
       await services.backend.callFunction(deleteAiRecordContract, reference);

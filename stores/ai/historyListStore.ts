@@ -8,6 +8,8 @@ export interface HistoryListState<Item> extends HistoryPage<Item> {
   readonly isLoaded: boolean;
   /** Replaces the items with the first page. A failure keeps them. */
   reloadItems(): Promise<void>;
+  /** Does nothing once `isLoaded` is true. */
+  loadFirstPage(): Promise<void>;
   /** Loads the first page that is still missing, if there is one. */
   loadMoreItems(): Promise<void>;
   /** Makes `item` the newest, replacing an item with its id. */
@@ -51,6 +53,9 @@ export function createHistoryListStore<Item extends { readonly id: string }>(
       status: 'idle',
       isLoaded: false,
       reloadItems: () => loadPage(null),
+      async loadFirstPage(): Promise<void> {
+        if (!get().isLoaded) await loadPage(null);
+      },
       async loadMoreItems(): Promise<void> {
         const { isLoaded, nextCursor } = get();
         if (!isLoaded || nextCursor !== null) await loadPage(nextCursor);

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readOptionalValue, writeOptionalValue } from '@/data/storedValue';
 import { getUserKeyPrefix } from '@/data/userStorage';
-import { type AiSuccess, type RecordedAudio, translateContract } from '@/domain/ai/contracts';
+import { type AiSuccess, type TextOrAudio, translateContract } from '@/domain/ai/contracts';
 import {
   type LanguagePair,
   languagePairSchema,
@@ -14,8 +14,6 @@ import type { UserStoreDependencies } from '@/stores/userStoreDependencies';
 import type { AiOutcome, AiRequestStore } from './aiRequestStore';
 import type { HistoryListStore } from './historyListStore';
 
-export type TranslatorInput = { readonly text: string } | RecordedAudio;
-
 export interface TranslationResult extends Pick<AiSuccess, 'status'> {
   readonly translation: Translation;
   /** Null if the server could not synthesise speech. */
@@ -26,7 +24,7 @@ export interface TranslatorState {
   /** The pair last chosen on this device. */
   readonly languagePair: LanguagePair | null;
   setLanguagePair(languagePair: LanguagePair): void;
-  translateInput(input: TranslatorInput, languagePair: LanguagePair): Promise<AiOutcome<TranslationResult>>;
+  translateInput(input: TextOrAudio, languagePair: LanguagePair): Promise<AiOutcome<TranslationResult>>;
 }
 
 export type TranslatorStore = StoreApi<TranslatorState>;

@@ -1,6 +1,7 @@
-import { type ChatMessage, chatThreadSchema } from '@/domain/ai/chat';
+import { type ChatMessage, chatThreadSchema, getMessageLanguage } from '@/domain/ai/chat';
 import { aiRequestContract } from '@/domain/ai/contracts';
 import { HISTORY_WINDOW_SIZE } from '@/domain/ai/limits';
+import { DEFAULT_SCENARIO_ID } from '@/domain/ai/scenarios';
 import type { RequestOf, ResponseOf } from '@/domain/callable';
 import { DEFAULT_PROFILE_FIELDS } from '@/domain/user';
 
@@ -32,11 +33,11 @@ async function createThread(
     lang,
     nativeLang: nativeLang ?? (await readNativeLanguage(dependencies, userId)),
     level,
-    scenario: scenario ?? null,
+    scenario: mode === 'conversation' ? (scenario ?? DEFAULT_SCENARIO_ID) : null,
     card: card ?? null,
     practiceWords: [...new Set(practiceWords)],
     usedWords: [],
-    preview: '',
+    firstMessagePreview: '',
     history: [],
     createdAt: dependencies.getTime(),
     updatedAt: 0,
@@ -61,11 +62,11 @@ function createMessages(thread: ThreadDocument, turn: Turn, operationId: string,
 
 function appendTurn(thread: ThreadDocument, turn: Turn, messages: readonly ChatMessage[]): ThreadDocument {
   const reply = messages[messages.length - 1];
-  const previewedMessage = thread.mode === 'assistant' ? messages[0] : reply;
   return {
     ...thread,
     usedWords: [...thread.usedWords, ...turn.usedWords],
-    preview: [...previewedMessage.text].slice(0, PREVIEW_LENGTH).join(''),
+    firstMessagePreview:
+      thread.firstMessagePreview || [...messages[0].text].slice(0, PREVIEW_LENGTH).join(''),
     history: [...thread.history, ...messages.map(({ role, text }) => ({ role, text }))].slice(
       -HISTORY_WINDOW_SIZE,
     ),
@@ -90,7 +91,7 @@ export async function answerChatMessage(
   return runMeteredOperation(dependencies, operation, async (batch) => {
     const userText = request.isOpening
       ? null
-      : await readUserText(dependencies.transcriber, request, thread.lang, signal);
+      : await readUserText(dependencies.transcriber, request, getMessageLanguage(thread), signal);
     const turn = await generateTurn(dependencies, thread, userText, signal);
     const messages = createMessages(thread, turn, operation.id, dependencies.getTime());
     const updatedThread = appendTurn(thread, turn, messages);

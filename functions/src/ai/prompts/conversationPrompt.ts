@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ChatThread } from '@/domain/ai/chat';
-import { isScenarioId, type ScenarioId } from '@/domain/ai/scenarios';
+import { DEFAULT_SCENARIO_ID, isScenarioId, type ScenarioId } from '@/domain/ai/scenarios';
 import type { Level } from '@/domain/level';
 import type { ChatPrompt } from '@/functions/src/ai/models';
 import type { HistoryEntry } from '@/functions/src/ai/threadDocument';
@@ -74,7 +74,7 @@ export function buildConversationPrompt(
   const nativeLanguage = getLanguageName(nativeLang);
   const { maxWordCount, style } = LEVEL_GUIDES[level];
   const input: ConversationInput = {
-    scenario: describeScenario(scenario ?? 'small_talk'),
+    scenario: describeScenario(scenario ?? DEFAULT_SCENARIO_ID),
     practiceWords,
     history,
     message,
