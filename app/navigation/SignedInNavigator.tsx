@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { AssistantScreen } from '@/app/ai/assistant/AssistantScreen';
+import { ConversationScreen } from '@/app/ai/conversation/ConversationScreen';
+import { ConversationSetupScreen } from '@/app/ai/conversation/ConversationSetupScreen';
+import { GenerateCardsScreen } from '@/app/ai/generateCards/GenerateCardsScreen';
+import { TranslatorScreen } from '@/app/ai/translator/TranslatorScreen';
 import { CardBrowserScreen } from '@/app/cardBrowser/CardBrowserScreen';
 import { CourseDetailScreen } from '@/app/catalog/CourseDetailScreen';
 import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
@@ -35,6 +40,11 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="AccessCode" component={AccessCodeScreen} />
           <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+          <Stack.Screen name="ConversationSetup" component={ConversationSetupScreen} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Translator" component={TranslatorScreen} />
+          <Stack.Screen name="Assistant" component={AssistantScreen} />
+          <Stack.Screen name="GenerateCards" component={GenerateCardsScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { AiHubScreen } from '@/app/ai/hub/AiHubScreen';
 import { CatalogScreen } from '@/app/catalog/CatalogScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { MyCoursesScreen } from '@/app/myCourses/MyCoursesScreen';
@@ -50,6 +51,11 @@ export function TabNavigator(): ReactElement {
         name="MyCourses"
         component={MyCoursesScreen}
         options={createTabOptions(t('shell.tabs.myCourses'), 'albums')}
+      />
+      <Tab.Screen
+        name="AiHub"
+        component={AiHubScreen}
+        options={createTabOptions(t('shell.tabs.ai'), 'sparkles')}
       />
     </Tab.Navigator>
   );
