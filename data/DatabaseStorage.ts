@@ -9,6 +9,9 @@ import { getUserDirectory, getUserKeyPrefix } from './userStorage';
 
 /** On iOS all values up to 1,024 characters share one file, which a write of any of them rewrites. */
 const MIN_OWN_FILE_LENGTH = 1025;
+/** Android stores a larger value, but cannot read it back. */
+const MAX_VALUE_BYTES = 2_000_000;
+const MAX_BYTES_PER_CHARACTER = 3;
 
 /** Names a file that is written once and never changed. `length` detects truncation. */
 export const fileReferenceSchema = z.object({ path: z.string(), length: z.int() });
@@ -21,6 +24,13 @@ export interface StorageDependencies {
   readonly fileStorage: FileStorage;
   /** Returns a random UUID. */
   readonly createUuid: () => string;
+}
+
+function isValueTooLarge(value: string): boolean {
+  return (
+    value.length * MAX_BYTES_PER_CHARACTER > MAX_VALUE_BYTES &&
+    new TextEncoder().encode(value).length > MAX_VALUE_BYTES
+  );
 }
 
 async function runStorageRequest<Result>(request: Promise<Result>): Promise<Result> {
@@ -67,9 +77,12 @@ export class DatabaseStorage {
    * Pads `value` with spaces, so that on iOS it always has its own file. A value that moved from its file to the
    * shared one would also be lost by a kill between the two steps.
    */
-  writeValue(key: string, value: string): Promise<void> {
+  async writeValue(key: string, value: string): Promise<void> {
+    if (isValueTooLarge(value)) {
+      throw new UserDatabaseError('storage_full', `The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+    }
     const paddedValue = value.padEnd(MIN_OWN_FILE_LENGTH);
-    return runStorageRequest(this.dependencies.keyValueStorage.setItem(this.keyPrefix + key, paddedValue));
+    await runStorageRequest(this.dependencies.keyValueStorage.setItem(this.keyPrefix + key, paddedValue));
   }
 
   async removeValues(keys: readonly string[]): Promise<void> {

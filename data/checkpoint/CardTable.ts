@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { forEachSlice, getOrCreate } from '@/data/collections';
 import { type DatabaseStorage, type FileReference, parseStoredJson } from '@/data/DatabaseStorage';
-import type { CardDocument } from '@/domain/sync/documents';
+import type { CardDocument, OwnCard } from '@/domain/sync/documents';
 import type { Clock } from '@/services/clock';
+
+import { mergeSortedCards, sortLiveCards } from './mergeSortedCards';
 
 export const CARD_DIRECTORY = 'cards';
 
@@ -24,6 +26,7 @@ interface LoadedCards {
 /** The cards and tombstones of one course, in files that are read on first use. Immutable. */
 export class CardTable {
   private loadedCards: LoadedCards | null;
+  private sortedCards: readonly OwnCard[] | null = null;
 
   constructor(
     private readonly storage: DatabaseStorage,
@@ -65,8 +68,10 @@ export class CardTable {
     return this.getCard(cardId)?.isDeleted === false;
   }
 
-  listCards(): CardDocument[] {
-    return this.getLoadedCards().chunks.flatMap((chunk) => [...chunk.values()]);
+  /** In the course's order, without tombstones. */
+  listCards(): readonly OwnCard[] {
+    this.sortedCards ??= sortLiveCards(this.getLoadedCards().chunks.flatMap((chunk) => [...chunk.values()]));
+    return this.sortedCards;
   }
 
   /** Writes the changed chunks to new files. The returned table becomes current when the metadata names them. */
@@ -95,6 +100,9 @@ export class CardTable {
     }
     const table = new CardTable(this.storage, this.clock, files, cardCount);
     table.loadedCards = { chunks, chunkIndexByCardId };
+    if (this.sortedCards) {
+      table.sortedCards = mergeSortedCards(this.sortedCards, new Map(cards.map((card) => [card.id, card])));
+    }
     return table;
   }
 

@@ -1,9 +1,9 @@
 import { CardTable } from '@/data/checkpoint/CardTable';
 import type { Checkpoint, CheckpointServices } from '@/data/checkpoint/checkpoint';
+import { mergeSortedCards } from '@/data/checkpoint/mergeSortedCards';
 import { type DueKey, getDueKey } from '@/data/checkpoint/progressRow';
 import type { ProgressSection } from '@/data/checkpoint/ProgressSection';
 import type { ProgressTable } from '@/data/checkpoint/ProgressTable';
-import { compareCardPositions } from '@/domain/cardOrder';
 import type { ReviewItem } from '@/domain/reviewItem';
 import type { CardDocument, OwnCard } from '@/domain/sync/documents';
 import type { Clock } from '@/services/clock';
@@ -65,12 +65,7 @@ export class CourseView {
   }
 
   listCards(): readonly OwnCard[] {
-    this.sortedCards ??= this.storedCards
-      .listCards()
-      .filter((card) => !this.pendingCards.has(card.id))
-      .concat([...this.pendingCards.values()])
-      .filter((card): card is OwnCard => !card.isDeleted)
-      .sort(compareCardPositions);
+    this.sortedCards ??= mergeSortedCards(this.storedCards.listCards(), this.pendingCards);
     return this.sortedCards;
   }
 

@@ -1,7 +1,13 @@
 import { openUserDatabase } from '@/data/openUserDatabase';
 import { getUserDirectory, getUserKeyPrefix } from '@/data/userStorage';
 import { openLocalDevice } from '@/tests/support/localDevice';
-import { addCourse, createImportedCards, gradeCard, readUserData } from '@/tests/support/syncFixtures';
+import {
+  addCourse,
+  COURSE_FIELDS,
+  createImportedCards,
+  gradeCard,
+  readUserData,
+} from '@/tests/support/syncFixtures';
 
 /** Leaves one review synced and one queued. */
 async function openStudiedDevice() {
@@ -53,6 +59,21 @@ describe('a full disk', () => {
 
     expect(database.getSnapshot().syncStatus).toMatchObject({ errorCode: 'storage_full', queuedCount: 1 });
   });
+});
+
+test('a value that Android could not read back is never written', async () => {
+  const { database, device, userData } = await openStudiedDevice();
+  const fields = { ...COURSE_FIELDS, description: '語'.repeat(1000) };
+  const edits = Array.from({ length: 700 }, (_, index) => ({
+    type: 'createCourse',
+    courseId: `course-${index}`,
+    fields,
+    createdAt: 0,
+  }));
+  await device.syncBackend.syncEdits(device.userId, edits);
+
+  expect(await database.sync()).toEqual({ status: 'failed', errorCode: 'storage_full' });
+  expect((await openUserDatabase(device)).getSnapshot().courses).toEqual(userData.courses);
 });
 
 describe('invalid stored data', () => {
