@@ -10,8 +10,7 @@ import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { useUserCourse } from '@/hooks/useUserCourse';
 
 import { CardFormFields } from './CardFormFields';
-import { BottomSheet } from './ui/BottomSheet';
-import { Button } from './ui/Button';
+import { FormSheet } from './FormSheet';
 
 /** An own card to edit, or the text of a card to add to an own course. */
 export type CardEditorTarget =
@@ -45,12 +44,12 @@ function CardEditorForm({ target, course, isVisible, onClose, onSaved }: CardEdi
   const runDatabaseAction = useDatabaseAction();
   const reference = target.card && { courseId: course.id, cardId: target.card.id };
   const { front = '', back = '', example = '', note = '' } = target.card ? target.card : target.initialText;
-  const { form, pickChanges, removeDraft, discardChanges } = useDraftForm<CardText>({
+  const draftForm = useDraftForm<CardText>({
     schema: cardTextSchema,
     initialValues: { front, back, example, note },
     draftTarget: reference ? { kind: 'card', ...reference } : null,
   });
-  const { isSubmitting } = form.formState;
+  const { form, pickChanges, removeDraft } = draftForm;
 
   async function saveCard(text: CardText): Promise<void> {
     const isSaved = await runDatabaseAction((database) =>
@@ -58,35 +57,25 @@ function CardEditorForm({ target, course, isVisible, onClose, onSaved }: CardEdi
     );
     if (!isSaved) return;
     removeDraft();
-    showToast(
-      reference ? t('courseEditor.card.saved') : t('courseEditor.card.addedTo', { title: course.title }),
-      {
-        tone: 'success',
-      },
-    );
+    const message = reference
+      ? t('courseEditor.card.saved')
+      : t('courseEditor.card.addedTo', { title: course.title });
+    showToast(message, { tone: 'success' });
     onSaved?.();
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isSubmitting && (await discardChanges())) onClose();
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
+      draftForm={draftForm}
       isVisible={isVisible}
-      onClose={requestClose}
+      onClose={onClose}
       title={reference ? t('courseEditor.card.edit') : t('courseEditor.card.addTo', { title: course.title })}
-      footer={
-        <Button
-          testID="save-card"
-          label={t(reference ? 'common.save' : 'courseEditor.card.add')}
-          isLoading={isSubmitting}
-          onPress={form.handleSubmit(saveCard)}
-        />
-      }
+      submitLabel={t(reference ? 'common.save' : 'courseEditor.card.add')}
+      submitTestID="save-card"
+      onSubmit={saveCard}
     >
       <CardFormFields form={form} course={course} editedCardId={reference?.cardId} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

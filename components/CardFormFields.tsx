@@ -25,7 +25,8 @@ const FIELDS = {
 
 type CardFormFieldsProps = Pick<DuplicateWarningProps, 'editedCardId' | 'addedCards'> & {
   form: UseFormReturn<CardText>;
-  course: UserCourse;
+  /** Without `id`, the card has no course yet and gets no duplicate warning. */
+  course: Pick<UserCourse, 'langTo' | 'langFrom'> & { id?: string };
   /** With it, the return key goes to the next field and submits from the last. Without, it breaks the line. */
   onSubmit?: () => void;
 };
@@ -79,7 +80,9 @@ export function CardFormFields({
     <>
       {renderField('front', 'back')}
       {renderField('back', hasOptionalFields ? 'example' : null)}
-      <DuplicateWarning control={form.control} courseId={course.id} {...duplicateProps} />
+      {course.id !== undefined && (
+        <DuplicateWarning control={form.control} courseId={course.id} {...duplicateProps} />
+      )}
       {hasOptionalFields ? (
         <>
           {renderField('example', 'note')}

@@ -7,8 +7,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 
 import { CourseFormFields } from './CourseFormFields';
-import { BottomSheet } from './ui/BottomSheet';
-import { Button } from './ui/Button';
+import { FormSheet } from './FormSheet';
 
 /** An own course to edit or, without `id`, the initial fields of a course to create. */
 type CourseFormTarget = CourseFields & { readonly id?: string };
@@ -33,12 +32,12 @@ function CourseForm({ target, isVisible, onClose, onCreated }: CourseFormProps):
   const { t } = useI18n();
   const runDatabaseAction = useDatabaseAction();
   const { id: courseId, title, description, langFrom, langTo } = target;
-  const { form, pickChanges, removeDraft, discardChanges } = useDraftForm<CourseFields>({
+  const draftForm = useDraftForm<CourseFields>({
     schema: courseFieldsSchema,
     initialValues: { title, description, langFrom, langTo },
     draftTarget: courseId ? { kind: 'course', courseId } : null,
   });
-  const { isSubmitting } = form.formState;
+  const { form, pickChanges, removeDraft } = draftForm;
 
   async function saveCourse(fields: CourseFields): Promise<void> {
     await runDatabaseAction(async (database) => {
@@ -53,24 +52,16 @@ function CourseForm({ target, isVisible, onClose, onCreated }: CourseFormProps):
     });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isSubmitting && (await discardChanges())) onClose();
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
+      draftForm={draftForm}
       isVisible={isVisible}
-      onClose={requestClose}
+      onClose={onClose}
       title={t(courseId ? 'courseEditor.course.edit' : 'courseEditor.course.new')}
-      footer={
-        <Button
-          label={t(courseId ? 'common.save' : 'courseEditor.course.create')}
-          isLoading={isSubmitting}
-          onPress={form.handleSubmit(saveCourse)}
-        />
-      }
+      submitLabel={t(courseId ? 'common.save' : 'courseEditor.course.create')}
+      onSubmit={saveCourse}
     >
       <CourseFormFields control={form.control} hasDescription={Boolean(courseId)} autoFocus={title === ''} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

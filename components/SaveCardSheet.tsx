@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { CardText } from '@/domain/card';
-import type { UserCourse } from '@/domain/course';
+import { orientCardText } from '@/domain/studyDirection';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import { useUserCourse } from '@/hooks/useUserCourse';
 
@@ -22,12 +22,6 @@ type SaveCardSheetProps = {
   onClose: () => void;
   onSaved?: () => void;
 };
-
-/** Swaps the sides if `course` has the opposite language pair. */
-function orientCardText({ text, langTo, langFrom }: SaveCardRequest, course: UserCourse): Partial<CardText> {
-  const isOpposite = langTo !== langFrom && course.langTo === langFrom && course.langFrom === langTo;
-  return isOpposite ? { ...text, front: text.back, back: text.front } : text;
-}
 
 /** Asks for an own course, then shows the prefilled card. */
 export function SaveCardSheet({ request, onClose, onSaved }: SaveCardSheetProps): ReactElement | null {
@@ -53,7 +47,9 @@ export function SaveCardSheet({ request, onClose, onSaved }: SaveCardSheetProps)
       />
       <CardEditorSheet
         target={
-          isVisible && course ? { courseId: course.id, initialText: orientCardText(target, course) } : null
+          isVisible && course
+            ? { courseId: course.id, initialText: orientCardText(target.text, target, course) }
+            : null
         }
         onClose={closeEditor}
         onSaved={onSaved}

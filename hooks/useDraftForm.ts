@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { type DefaultValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useDialog } from '@/contexts/DialogContext';
-import { useI18n } from '@/contexts/I18nContext';
 import { useUserStores } from '@/contexts/StoresContext';
 import type { DraftTarget } from '@/stores/draftStore';
+
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 type TextValues = Record<string, string>;
 
@@ -34,8 +34,7 @@ export function useDraftForm<Values extends TextValues>({
   initialValues,
   draftTarget,
 }: DraftFormOptions<Values>): DraftForm<Values> {
-  const { t } = useI18n();
-  const { confirm } = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const drafts = useUserStores().draftStore.getState();
   const [restoredDraft, setRestoredDraft] = useState(() => draftTarget && drafts.getDraft(draftTarget));
   const form = useForm<Values>({
@@ -55,15 +54,7 @@ export function useDraftForm<Values extends TextValues>({
 
   async function discardChanges(hasOtherInput = false): Promise<boolean> {
     const hasInput = hasOtherInput || Object.keys(pickChanges(form.getValues())).length > 0;
-    const isConfirmed =
-      !hasInput ||
-      (await confirm({
-        title: t('common.discardChanges.title'),
-        message: t('common.discardChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
+    const isConfirmed = !hasInput || (await confirmDiscard());
     if (isConfirmed) removeDraft();
     return isConfirmed;
   }

@@ -29,10 +29,14 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
         </View>
         <SpeakerButton text={card.front} lang={langTo} uri={media?.audioUri} />
       </View>
-      <Divider />
-      <AppText selectable lang={langFrom}>
-        {card.back}
-      </AppText>
+      {card.back !== card.front && (
+        <>
+          <Divider />
+          <AppText selectable lang={langFrom}>
+            {card.back}
+          </AppText>
+        </>
+      )}
       {card.example !== '' && (
         <AppText selectable color="accent" lang={langTo}>
           {card.example}

@@ -45,6 +45,11 @@ async function resumeDraftAfterRestart(device) {
   await pressButton(/Continue your draft/);
 }
 
+async function readProgressShards({ keyValueStorage }) {
+  const shardKeys = (await keyValueStorage.getAllKeys()).filter((key) => key.includes('/items/'));
+  return (await keyValueStorage.multiGet(shardKeys)).join();
+}
+
 test('acceptance check 2: a set created from the empty state is under Own sets and its 3 cards are new', async () => {
   const { device } = await launchSignedInApp();
   await pressButton('Create a set');
@@ -156,9 +161,12 @@ test('reorders cards with buttons and with a typed position', async () => {
 });
 
 test('deleting a set removes its review items on the device and on the server', async () => {
-  const { userId } = await openEditor([['cuchara', 'spoon', { schedule: createSchedule({ dueAt: 0 }) }]]);
+  const { device, userId } = await openEditor([
+    ['cuchara', 'spoon', { schedule: createSchedule({ dueAt: 0 }) }],
+  ]);
   const reviewItemsPath = `users/${userId}/reviewItems`;
-  expect(await readCollection(reviewItemsPath)).toHaveLength(1);
+  const [{ id: cardId }] = await readCollection(reviewItemsPath);
+  expect(await readProgressShards(device)).toContain(cardId);
   expect(screen.getByText('1 due')).toBeOnTheScreen();
 
   await pressButton('More options');
@@ -169,4 +177,5 @@ test('deleting a set removes its review items on the device and on the server', 
 
   await setAppState('background');
   await waitFor(async () => expect(await readCollection(reviewItemsPath)).toEqual([]));
+  await waitFor(async () => expect(await readProgressShards(device)).not.toContain(cardId));
 });
