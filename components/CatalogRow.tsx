@@ -37,6 +37,24 @@ export function CatalogRow({
     navigation.navigate('CourseDetail', { courseId: entry.id });
   }
 
+  function renderStatus(): ReactElement {
+    if (isLocked) {
+      return (
+        <View accessibilityRole="image" accessibilityLabel={t('catalog.locked')}>
+          <Icon name="lock-closed" size={20} color="textMuted" />
+        </View>
+      );
+    }
+    if (studiedCount === undefined) return <Icon name="chevron-forward" size={18} color="textMuted" />;
+    return (
+      <ProgressRing
+        size={46}
+        progress={studiedCount / entry.cardCount}
+        accessibilityLabel={t('catalog.progress')}
+      />
+    );
+  }
+
   return (
     <Card testID={testID} onPress={openCourse} style={styles.row}>
       <SeriesArtwork series={entry.series} size={64} />
@@ -53,18 +71,7 @@ export function CatalogRow({
           </AppText>
         </CourseBadges>
       </View>
-      {isLocked && (
-        <View accessibilityRole="image" accessibilityLabel={t('catalog.locked')}>
-          <Icon name="lock-closed" size={20} color="textMuted" />
-        </View>
-      )}
-      {!isLocked && studiedCount !== undefined && (
-        <ProgressRing
-          size={46}
-          progress={studiedCount / entry.cardCount}
-          accessibilityLabel={t('catalog.progress')}
-        />
-      )}
+      {renderStatus()}
     </Card>
   );
 }

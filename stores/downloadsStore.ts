@@ -52,6 +52,10 @@ export function createDownloadsStore(dependencies: UserStoreDependencies): Downl
   });
   const refreshTimesByCourseId = new Map<string, number>();
 
+  function isWithdrawn(courseId: string): boolean {
+    return store.getState().entries.get(courseId) === null;
+  }
+
   function startTextLoads(): void {
     if (networkStore.getState().isOnline && !disposeSignal.aborted) textLoader.startLoads();
   }
@@ -96,12 +100,14 @@ export function createDownloadsStore(dependencies: UserStoreDependencies): Downl
     deleteDownload: (courseId) => manager.deleteDownload(courseId).finally(startTextLoads),
 
     loadMissingCards() {
-      textLoader.clearErrors();
+      for (const { id } of listEnrolledCourses(context)) {
+        if (!isWithdrawn(id)) textLoader.clearFailure(id);
+      }
       startTextLoads();
     },
 
     async resolveCardMedia(card) {
-      const canUseServer = networkStore.getState().isOnline && get().entries.get(card.courseId) !== null;
+      const canUseServer = networkStore.getState().isOnline && !isWithdrawn(card.courseId);
       const uris = await resolveCardMedia(context, card, canUseServer);
       // The server lacks a stored card's media if the course has a newer version or was withdrawn.
       const isMediaMissing = MEDIA_KINDS.some((kind) => card[`${kind}Id`] && !uris[`${kind}Uri`]);

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.md },
   marker: { width: 4, height: 16, borderRadius: RADIUS.full },
   title: { flexShrink: 1 },
-  divider: { flex: 1 },
+  divider: { flex: 1, alignSelf: 'center' },
 });

@@ -50,6 +50,11 @@ export function CourseSummary({ course }: CourseSummaryProps): ReactElement {
         {course.kids && <Badge icon="happy" label={t('catalog.kids')} />}
       </CourseBadges>
       {!!course.description && <AppText lang={textLang}>{course.description}</AppText>}
+      {course.series !== null && course.langFrom === course.langTo && (
+        <AppText variant="caption" color="textMuted">
+          {t('catalog.detail.monolingual')}
+        </AppText>
+      )}
       {studiedCount !== undefined && (
         <View style={styles.progress}>
           <ProgressBar

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/domain/localDate';
 import type { Backend } from '@/services/backend';
 import type { Clock } from '@/services/clock';
 
-import { assertNotAborted } from './downloadError';
+import { awaitUnlessAborted } from './downloadError';
 
 /** Leaves time for a card to stay on screen after its URLs were resolved. */
 const MAX_URL_AGE_MS = MEDIA_URL_LIFETIME_MS - 15 * MINUTE_MS;
@@ -48,15 +48,16 @@ export class CoursePageClient {
 
   /** Resolves to every card of one version. If a version is published meanwhile, it starts again. */
   async fetchAllPages(courseId: string, signal: AbortSignal): Promise<CoursePages> {
-    const firstPages = await this.fetchPages(courseId, 0, MAX_PAGES_PER_REQUEST);
+    const fetchFromPage = (pageIndex: number): Promise<CoursePages> =>
+      awaitUnlessAborted(() => this.fetchPages(courseId, pageIndex, MAX_PAGES_PER_REQUEST), signal);
+
+    const firstPages = await fetchFromPage(0);
     const cards = [...firstPages.cards];
     for (let index = MAX_PAGES_PER_REQUEST; index < firstPages.pageCount; index += MAX_PAGES_PER_REQUEST) {
-      assertNotAborted(signal);
-      const pages = await this.fetchPages(courseId, index, MAX_PAGES_PER_REQUEST);
+      const pages = await fetchFromPage(index);
       if (pages.version !== firstPages.version) return this.fetchAllPages(courseId, signal);
       cards.push(...pages.cards);
     }
-    assertNotAborted(signal);
     return { ...firstPages, cards };
   }
 

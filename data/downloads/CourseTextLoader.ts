@@ -7,7 +7,7 @@ import {
   isCourseLocked,
   listEnrolledCourses,
 } from './downloadContext';
-import { type DownloadErrorCode, getDownloadErrorCode } from './downloadError';
+import { getDownloadErrorCode } from './downloadError';
 import type { DownloadManager } from './DownloadManager';
 
 /** Keeps the text of every enrolled course on the device, downloaded or not. */
@@ -16,7 +16,7 @@ export class CourseTextLoader {
   private readonly downloadManager: DownloadManager;
   private readonly onChange: (loadingCourseIds: ReadonlySet<string>) => void;
   private readonly queuedCourseIds = new Set<string>();
-  private readonly errorCodesByCourseId = new Map<string, DownloadErrorCode>();
+  private readonly failedCourseIds = new Set<string>();
 
   constructor(
     context: DownloadContext,
@@ -31,17 +31,15 @@ export class CourseTextLoader {
   /** Starts a load for each course that needs one, except those whose last load failed. */
   startLoads(): void {
     for (const course of listEnrolledCourses(this.context)) {
-      const isHandled = this.queuedCourseIds.has(course.id) || this.errorCodesByCourseId.has(course.id);
+      const isHandled = this.queuedCourseIds.has(course.id) || this.failedCourseIds.has(course.id);
       if (!isHandled && this.needsText(course)) void this.runLoad(course.id);
     }
     this.publishLoadingIds();
   }
 
-  /** Lets the next `startLoads` try the failed courses again. */
-  clearErrors(): void {
-    for (const [courseId, errorCode] of this.errorCodesByCourseId) {
-      if (errorCode !== 'withdrawn') this.errorCodesByCourseId.delete(courseId);
-    }
+  /** Lets the next `startLoads` try `courseId` again. */
+  clearFailure(courseId: string): void {
+    this.failedCourseIds.delete(courseId);
   }
 
   private needsText(course: UserCourse): boolean {
@@ -58,12 +56,10 @@ export class CourseTextLoader {
       await this.downloadManager.restoration;
       await this.context.taskQueue.enqueueTask(courseId, async (signal) => {
         const course = findEnrolledCourse(this.context, courseId);
-        if (course && !signal.aborted && this.needsText(course))
-          await loadCourseText(this.context, course, signal);
+        if (course && this.needsText(course)) await loadCourseText(this.context, course, signal);
       });
     } catch (error) {
-      const errorCode = getDownloadErrorCode(error);
-      if (errorCode !== 'interrupted') this.errorCodesByCourseId.set(courseId, errorCode);
+      if (getDownloadErrorCode(error) !== 'interrupted') this.failedCourseIds.add(courseId);
     }
     this.queuedCourseIds.delete(courseId);
     this.publishLoadingIds();

@@ -4,7 +4,7 @@ import type { CourseMetadata, UserCourse } from '@/domain/course';
 
 import type { CoursePages } from './CoursePageClient';
 import { type DownloadContext, findEnrolledCourse } from './downloadContext';
-import { assertNotAborted } from './downloadError';
+import { awaitUnlessAborted } from './downloadError';
 
 /** Updates the enrollment's copy of a course. Does nothing if the user has left the course. */
 export async function updateEnrollment(
@@ -32,8 +32,7 @@ export async function enrollWithFirstPage(
   signal: AbortSignal,
 ): Promise<void> {
   const { database, pageClient } = context;
-  const firstPage = await pageClient.fetchPages(course.id, 0, 1);
-  assertNotAborted(signal);
+  const firstPage = await awaitUnlessAborted(() => pageClient.fetchPages(course.id, 0, 1), signal);
   await database.enrollInCourse(toCourseMetadata({ ...course, ...firstPage }));
   if (findEnrolledCourse(context, course.id)?.storedVersion === null) {
     await database.appendCatalogCards(firstPage);
@@ -51,8 +50,10 @@ async function appendMissingPages(
   let pages: CoursePages;
   do {
     const pageLimit = pageIndex === 0 ? 1 : MAX_PAGES_PER_REQUEST;
-    pages = await context.pageClient.fetchPages(course.id, pageIndex, pageLimit);
-    assertNotAborted(signal);
+    pages = await awaitUnlessAborted(
+      () => context.pageClient.fetchPages(course.id, pageIndex, pageLimit),
+      signal,
+    );
     storedVersion ??= pages.version;
     if (pages.version !== storedVersion) return false;
     await context.database.appendCatalogCards(pages);

@@ -21,8 +21,27 @@ export class DownloadError extends Error {
   }
 }
 
+function createAbortError(): DownloadError {
+  return new DownloadError('interrupted', 'The task was aborted');
+}
+
 export function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new DownloadError('interrupted', 'The task was aborted');
+  if (signal.aborted) throw createAbortError();
+}
+
+/** Rejects as soon as `signal` aborts. It is for requests that cannot be aborted and have no effect to undo. */
+export function awaitUnlessAborted<Result>(
+  request: () => Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    assertNotAborted(signal);
+    const handleAbort = (): void => reject(createAbortError());
+    signal.addEventListener('abort', handleAbort);
+    void request()
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', handleAbort));
+  });
 }
 
 /** Classifies a failure to fetch or store a course's cards or media. */

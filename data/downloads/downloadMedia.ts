@@ -6,7 +6,7 @@ import { listMediaIds } from '@/domain/catalog/media';
 
 import type { CoursePages } from './CoursePageClient';
 import type { DownloadContext } from './downloadContext';
-import { assertNotAborted, DownloadError } from './downloadError';
+import { assertNotAborted, awaitUnlessAborted, DownloadError } from './downloadError';
 import { getMediaPath, listMediaFiles, sumFileSizes } from './downloadFiles';
 
 export const MAX_PARALLEL_DOWNLOADS = 8;
@@ -27,7 +27,7 @@ async function downloadFile(
   mediaId: string,
   signal: AbortSignal,
 ): Promise<number> {
-  const url = await context.pageClient.getMediaUrl(card, mediaId);
+  const url = await awaitUnlessAborted(() => context.pageClient.getMediaUrl(card, mediaId), signal);
   if (!url) throw new DownloadError('interrupted', `A newer version no longer has mediaId ${mediaId}`);
 
   for (let attemptCount = 1; ; attemptCount++) {

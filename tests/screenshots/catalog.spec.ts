@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { buildPublisherCourses } from '@/content/buildPublisherCourses';
+import { PREVIEW_CARD_COUNT } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
 import { importCourse, importCourses } from '@/functions/src/catalog/importCourse';
 import { openCourseDetail } from '@/tests/support/browser/catalog';
@@ -54,10 +55,12 @@ test('catalog, filters and a locked course', async ({ page }) => {
   await clickButton(page, 'catalog.filters.clear');
 
   await openCourseDetail(page, findCourse('picture').manifest.title);
-  await expect(page.getByTestId('preview-card').locator('img').last()).not.toHaveJSProperty(
-    'naturalWidth',
-    0,
-  );
+  for (let index = 0; index < PREVIEW_CARD_COUNT; index++) {
+    await expect(page.getByTestId('preview-card').nth(index).locator('img')).not.toHaveJSProperty(
+      'naturalWidth',
+      0,
+    );
+  }
   await captureScreen(page, 'course-detail-locked');
 });
 

@@ -104,6 +104,16 @@ describe('a first download', () => {
     expect(app.fileStorage.listMediaFileNames()).toEqual([]);
   });
 
+  test('can be cancelled while the server does not answer', async () => {
+    app.catalog.beforePageResponse = () => new Promise(() => undefined);
+    void app.actions.downloadCourse(course);
+    await settleTasks();
+
+    await app.actions.cancelDownload(course.id);
+
+    expect(app.getDownload()).toBeUndefined();
+  });
+
   test('that a sign-out ended reads as interrupted at the next start', async () => {
     await startStalledDownload('owl.mp3');
     app.signOut();

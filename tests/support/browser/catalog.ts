@@ -19,10 +19,12 @@ export async function recordFinishedPlaybacks(page) {
   await page.addInitScript(`
     const { play } = HTMLMediaElement.prototype;
     function recordEnd({ target }) {
+      if (!target.ended) return;
       recordPlayback({ uri: target.currentSrc, durationSeconds: target.duration, videoWidth: target.videoWidth });
     }
     HTMLMediaElement.prototype.play = function () {
-      this.addEventListener('ended', recordEnd);
+      // The app releases an audio element before its "ended" event, which follows the last "timeupdate".
+      this.addEventListener('timeupdate', recordEnd, { capture: true });
       return play.call(this);
     };
   `);
