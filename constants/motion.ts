@@ -15,7 +15,10 @@ export const KEYFRAMES = {
     to: { opacity: 1, transform: [{ scale: 1 }] },
   },
   flipOut: {
-    from: { transform: [{ perspective: 1200 }, { rotateY: '0deg' }] },
+    from: {
+      animationTimingFunction: 'ease-in' as const,
+      transform: [{ perspective: 1200 }, { rotateY: '0deg' }],
+    },
     to: { transform: [{ perspective: 1200 }, { rotateY: '90deg' }] },
   },
   flipIn: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,10 +23,11 @@ import { StudyNoticeBanner } from './StudyNoticeBanner';
 import { StudyPage } from './StudyPage';
 import { useStudyState } from './StudyStoreContext';
 
-const CARD_COMPONENTS = { flip: FlipCard, video: VideoCard, kids: KidsCard };
+/** Beyond this offset, a long prompt is scrolled away so that the answer starts on screen. */
+const MAX_ANSWER_OFFSET = 96;
 
 /** Without its media, a video or kids card is studied as a text card. */
-function selectCardLayout({ course, choices }: StudyCard, media: StudyMedia): keyof typeof CARD_COMPONENTS {
+function selectCardLayout({ course, choices }: StudyCard, media: StudyMedia): 'flip' | 'video' | 'kids' {
   if (media.isVisualUnavailable) return 'flip';
   if (course.cardKind === 'video') return 'video';
   return choices.length > 0 ? 'kids' : 'flip';
@@ -49,7 +50,6 @@ export function CardPage({ studyCard }: { studyCard: StudyCard }): ReactElement 
   );
   const media = useStudyMedia(studyCard);
   const layout = selectCardLayout(studyCard, media);
-  const CardComponent = CARD_COMPONENTS[layout];
   // The other layouts play their own sound.
   const sound = layout === 'flip' ? getCardSound(studyCard, media.audioUri, isAnswerShown) : null;
 
@@ -60,6 +60,11 @@ export function CardPage({ studyCard }: { studyCard: StudyCard }): ReactElement 
     if (isAnswerBelowVideo) scrollRef.current?.scrollToEnd();
     else scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [presentationId, layout, isAnswerShown, notice]);
+
+  function scrollToAnswer(offsetY: number): void {
+    if (!notice)
+      scrollRef.current?.scrollTo({ y: Math.max(0, offsetY - MAX_ANSWER_OFFSET), animated: false });
+  }
 
   return (
     <StudyPage
@@ -86,7 +91,13 @@ export function CardPage({ studyCard }: { studyCard: StudyCard }): ReactElement 
     >
       {notice && <StudyNoticeBanner notice={notice} />}
       {media.isVisualUnavailable && <MissingMediaBanner cardKind={course.cardKind} />}
-      <CardComponent key={presentationId} studyCard={studyCard} media={media} />
+      <Fragment key={presentationId}>
+        {layout === 'flip' && (
+          <FlipCard studyCard={studyCard} media={media} onAnswerLayout={scrollToAnswer} />
+        )}
+        {layout === 'video' && <VideoCard studyCard={studyCard} media={media} />}
+        {layout === 'kids' && <KidsCard studyCard={studyCard} media={media} />}
+      </Fragment>
       <CardSheets
         openSheet={openSheet}
         currentCardId={card.id}

@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { INTRODUCTION_MS } from '@/app/study/card/KidsCard';
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
 import { CHOICE_FEEDBACK_MS } from '@/stores/study/studyStore';
 import { importTestCourse } from '@/tests/support/catalog';
-import { advanceTime, launchSignedInApp, pressButton, setOnline } from '@/tests/support/launchApp';
+import { advanceTime, enterText, launchSignedInApp, pressButton, setOnline } from '@/tests/support/launchApp';
 import { gradeCurrentCard, showAnswer, waitForPrompt } from '@/tests/support/study';
 
 async function launchCatalogSession(courseOptions, { isOnline = true } = {}) {
@@ -117,6 +117,16 @@ test('a kids card speaks its word, takes one of four images as the answer and ad
   await screen.findByRole('button', { name: 'meaning 1', disabled: true });
   await advanceTime(device, CHOICE_FEEDBACK_MS.correct);
   expect(await screen.findByText('Card 2 of 4')).toBeOnTheScreen();
+});
+
+test('a catalog card can be reported but not edited', async () => {
+  await launchCatalogSession({ cardKind: 'text' });
+  expect(screen.queryByRole('button', { name: 'Edit card' })).toBeNull();
+  await pressButton('Report a mistake');
+  fireEvent.press(await screen.findByText('Spelling mistake'));
+  await enterText('Details', 'A letter is missing.');
+  await pressButton('Send report');
+  expect(await screen.findByText('Thank you. We’ll look into it.')).toBeOnTheScreen();
 });
 
 test('a course whose access ends offline during the session locks and leads to the paywall', async () => {

@@ -1,29 +1,34 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/layout';
-import type { TextVariant } from '@/constants/typography';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { type TextVariant, TYPE_SCALE } from '@/constants/typography';
 
 import type { CardSide } from './cardSides';
 
-/** The largest variant whose limits the text meets. `maxWordLength` keeps a word on one line. */
-const TEXT_SIZES: readonly { variant: TextVariant; maxLength: number; maxWordLength: number }[] = [
-  { variant: 'display', maxLength: 24, maxWordLength: 12 },
-  { variant: 'title', maxLength: 60, maxWordLength: 16 },
-  { variant: 'heading', maxLength: 140, maxWordLength: Infinity },
-];
 const MAX_CENTERED_LENGTH = 140;
 const MAX_COMPACT_HEADING_LENGTH = 50;
+/** Largest first. */
+const TEXT_SIZES: readonly { variant: TextVariant; maxLength: number }[] = [
+  { variant: 'display', maxLength: 24 },
+  { variant: 'title', maxLength: 60 },
+  { variant: 'heading', maxLength: MAX_CENTERED_LENGTH },
+];
+/** The average width of a bold letter, as a share of the font size. */
+const LETTER_WIDTH_RATIO = 0.62;
 
-/** A short Chinese, Japanese or Korean word, whose strokes need a larger size than letters do. */
-const SHORT_CJK_WORD_PATTERN =
-  /^(?=.*[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]).{1,4}$/u;
+/** Chinese, Japanese and Korean. A line can break after any of these characters. */
+const CJK_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
+/** A CJK word up to this length is enlarged, so that its strokes are distinct. */
+const MAX_ENLARGED_CJK_LENGTH = 4;
 
-function selectTextVariant(text: string): TextVariant {
-  const longestWordLength = Math.max(...text.split(/\s/).map((word) => word.length));
+/** Selects the largest variant that breaks no word. `lineWidth` is in unscaled font units. */
+function selectTextVariant(text: string, lineWidth: number): TextVariant {
+  const words = text.split(/\s/).flatMap((word) => word.split(CJK_PATTERN));
+  const maxFontSize = lineWidth / (Math.max(...words.map((word) => word.length)) * LETTER_WIDTH_RATIO);
   const size = TEXT_SIZES.find(
-    ({ maxLength, maxWordLength }) => text.length <= maxLength && longestWordLength <= maxWordLength,
+    ({ variant, maxLength }) => text.length <= maxLength && TYPE_SCALE[variant].fontSize <= maxFontSize,
   );
   return size?.variant ?? 'subheading';
 }
@@ -48,6 +53,9 @@ export function CardSideText({
   isAnswer = false,
   testID,
 }: CardSide & SideAppearance): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + SPACING.lg)) / fontScale;
+  const isCjkWord = text.length <= MAX_ENLARGED_CJK_LENGTH && CJK_PATTERN.test(text);
   const isParagraph = text.length > MAX_CENTERED_LENGTH;
   const align = isParagraph ? undefined : 'center';
 
@@ -56,10 +64,10 @@ export function CardSideText({
       <AppText
         testID={testID}
         lang={lang}
-        variant={isCompact ? selectCompactTextVariant(text) : selectTextVariant(text)}
+        variant={isCompact ? selectCompactTextVariant(text) : selectTextVariant(text, lineWidth)}
         color={isAnswer && !isParagraph ? 'accent' : 'text'}
         align={align}
-        style={SHORT_CJK_WORD_PATTERN.test(text) && (isCompact ? styles.compactCjkWord : styles.cjkWord)}
+        style={isCjkWord && (isCompact ? styles.compactCjkWord : styles.cjkWord)}
       >
         {text}
       </AppText>

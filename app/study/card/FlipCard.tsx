@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStudyActions, useStudyState } from '@/app/study/StudyStoreContext';
@@ -20,8 +20,15 @@ import type { StudyMedia } from './useStudyMedia';
 
 const HALF_FLIP_MS = TRANSITION_MS / 2;
 
+type FlipCardProps = {
+  studyCard: StudyCard;
+  media: StudyMedia;
+  /** Receives the answer's distance from the top of the card's text area. */
+  onAnswerLayout: (offsetY: number) => void;
+};
+
 /** A text or image card. The image takes the place of the back. */
-export function FlipCard({ studyCard, media }: { studyCard: StudyCard; media: StudyMedia }): ReactElement {
+export function FlipCard({ studyCard, media, onAnswerLayout }: FlipCardProps): ReactElement {
   const { t } = useI18n();
   const { showAnswer } = useStudyActions();
   const isMotionReduced = useReducedMotion();
@@ -69,7 +76,9 @@ export function FlipCard({ studyCard, media }: { studyCard: StudyCard; media: St
         <CardFace kind={kind} footer={<CardDetails studyCard={studyCard} />}>
           {renderPrompt({ testID: 'card-prompt', isCompact: true })}
           <Divider />
-          {renderAnswer({ testID: 'card-answer', isAnswer: true })}
+          <View onLayout={(event) => onAnswerLayout(event.nativeEvent.layout.y)}>
+            {renderAnswer({ testID: 'card-answer', isAnswer: true })}
+          </View>
         </CardFace>
       </AnimatedView>
       {isFlipping && !isMotionReduced && (

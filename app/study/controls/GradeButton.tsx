@@ -77,6 +77,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  title: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: SPACING.xs },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
   label: { flexShrink: 1 },
 });
