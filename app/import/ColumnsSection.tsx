@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -70,6 +71,7 @@ export function ColumnsSection({ importState, source }: ColumnsSectionProps): Re
                     <Badge
                       label={t(`import.columns.roles.${role}`)}
                       tone={role === 'ignored' ? 'neutral' : 'accent'}
+                      style={styles.roleBadge}
                     />
                     <Icon name="chevron-down" size={18} color="textMuted" />
                   </>
@@ -103,3 +105,5 @@ export function ColumnsSection({ importState, source }: ColumnsSectionProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ roleBadge: { maxWidth: '45%' } });

@@ -69,7 +69,8 @@ async function writeServerData(
           `chatThreads/${thread.id}/messages`,
           async (page) => void messages.push(...page),
         );
-        await appendItems([{ messages, ...thread }]);
+        messages.sort((first, second) => Number(first.createdAt) - Number(second.createdAt));
+        await appendItems([{ ...thread, messages }]);
       }
     }),
   );

@@ -4,12 +4,12 @@ import type { Sqlite } from '@/services/sqlite';
 import { readAnkiPackage } from './anki/readAnkiPackage';
 import { isZipArchive } from './anki/zipDirectory';
 import { ImportError } from './ImportError';
-import { assertImportLimit } from './importLimits';
 import type { ImportPreview } from './importPreview';
 import type { ImportTask } from './ImportTask';
 import { convertTable } from './text/convertTable';
 import { proposeColumnRoles } from './text/proposeColumnRoles';
 import { readTextTable } from './text/readTextTable';
+import { readUtf8Text } from './text/readUtf8Text';
 import type { ColumnRole, TextOptions, TextTable } from './text/textTable';
 
 /** Keeps what is needed to build the preview again with the user's separators or column roles. */
@@ -23,16 +23,6 @@ export interface TextSource {
 }
 
 export type ImportSource = TextSource | { readonly format: 'package'; readonly preview: ImportPreview };
-
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw new ImportError('invalid_encoding', 'The file is not UTF-8 text. Save it as "CSV UTF-8".', {
-      cause: error,
-    });
-  }
-}
 
 function assertHasRows({ cards, skippedRows }: ImportPreview): void {
   if (cards.length + skippedRows.length === 0)
@@ -62,13 +52,9 @@ export async function readImportFile(
   sqlite: Sqlite,
   task: ImportTask,
 ): Promise<ImportSource> {
-  let source: ImportSource;
-  if (await isZipArchive(file)) {
-    source = { format: 'package', preview: await readAnkiPackage(file, sqlite, task) };
-  } else {
-    assertImportLimit('text_too_large', file.sizeBytes);
-    source = await readImportText(decodeUtf8(await file.readRange(0, file.sizeBytes)), {}, task);
-  }
+  const source: ImportSource = (await isZipArchive(file))
+    ? { format: 'package', preview: await readAnkiPackage(file, sqlite, task) }
+    : await readImportText(await readUtf8Text(file, task), {}, task);
   assertHasRows(source.preview);
   return source;
 }

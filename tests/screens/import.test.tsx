@@ -1,8 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { COLLECTION_CREATED_AT, createAnkiPackage } from '@/dev/fixtures/ankiPackage';
 import { DAY_MS } from '@/domain/localDate';
-import { enterText, launchSignedInApp, pressButton, restartApp, setOnline } from '@/tests/support/launchApp';
+import {
+  enterText,
+  launchSignedInApp,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+} from '@/tests/support/launchApp';
+import { COURSE_FIELDS } from '@/tests/support/syncFixtures';
 
 async function openImportScreen(options = {}) {
   const app = await launchSignedInApp(options);
@@ -63,4 +71,24 @@ test('a refused file says how to save it and keeps the pasted text', async () =>
   await pressButton('Keep editing');
 
   expect(await screen.findByDisplayValue('la ola, wave')).toBeOnTheScreen();
+});
+
+test('a course exported as CSV adds nothing when it is imported back', async () => {
+  const { device } = await launchSignedInApp({
+    prepare: async ({ database }) =>
+      database.addCard(await database.createCourse(COURSE_FIELDS), { front: '-ero', back: '=maker' }),
+  });
+  await openTab('My courses');
+  await pressButton('Options for “Kitchen”');
+  await pressButton('Export as CSV');
+  await waitFor(() => expect(device.sharing.sharedFiles).toMatchObject([{ fileName: 'Kitchen.csv' }]));
+
+  device.documentPicker.queueFile('Kitchen.csv', device.sharing.sharedFiles[0].text);
+  await pressButton('Import cards');
+  await pressButton('Choose a file');
+  await pressButton(/· New set$/);
+  await selectOption(/^Kitchen/);
+
+  expect(await screen.findByText('All of these cards are already in this set.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 });

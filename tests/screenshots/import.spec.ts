@@ -37,7 +37,8 @@ async function captureSheet(page, button, name) {
 
 test.beforeEach(async ({ page }) => {
   await openSignedInApp(page);
-  await getButton(page, t('home.empty.import')).click();
+  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+  await getButton(page, t('courseEditor.actions.import')).click();
   await expect(getButton(page, t('import.source.chooseFile'))).toBeVisible();
 });
 

@@ -8,11 +8,12 @@ import { countFilledCells, MAX_PREAMBLE_ROW_COUNT, type TextRecord } from './tex
 
 export interface ParsedRecords {
   readonly records: TextRecord[];
-  /** Records that start with `#` and hold no card. Anki's directives are among them. */
+  /** The first records that start with `#` and hold no card. Anki's directives are among them. */
   readonly comments: TextRecord[];
 }
 
 const WINDOW_LENGTH = 32 * 1024;
+const MAX_COMMENT_COUNT = 100;
 /** A Markdown code fence, the rule under a Markdown table's header, or Excel's separator line. */
 const MARKER_LINE_PATTERN = /^(```\w*|\|[ :|]*---[ :|-]*|"?sep=.?"?)\n?$/i;
 const COLUMNS_DIRECTIVE_PATTERN = /^#columns:/i;
@@ -27,7 +28,8 @@ function isComment(cells: readonly string[], rawText: string): boolean {
 
 function addRecord(result: ParsedRecords, record: TextRecord, rawText: string): void {
   if (countFilledCells(record.cells) === 0 || MARKER_LINE_PATTERN.test(rawText)) return;
-  (isComment(record.cells, rawText) ? result.comments : result.records).push(record);
+  if (!isComment(record.cells, rawText)) result.records.push(record);
+  else if (result.comments.length < MAX_COMMENT_COUNT) result.comments.push(record);
   assertImportLimit('too_many_cards', result.records.length - MAX_PREAMBLE_ROW_COUNT);
 }
 

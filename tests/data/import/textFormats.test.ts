@@ -95,6 +95,12 @@ test('quoted line breaks survive the boundaries between parse windows', async ()
   expect(listSides(await previewText(text))).toEqual(expectedSides);
 });
 
+test('multi-byte characters survive the boundaries between read chunks', async () => {
+  const expectedSides = Array.from({ length: 1000 }, (_, index) => [`${index}番`, '🌊海'.repeat(60)]);
+
+  expect(listSides(await previewFile(expectedSides.join('\n')))).toEqual(expectedSides);
+});
+
 test('a row longer than a parse window is read whole', async () => {
   const preview = await previewText(`sol\t"sun<img src=""data:${'A'.repeat(100_000)}"">"\nluna\tmoon`);
 
