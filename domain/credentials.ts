@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const emailSchema = z.string().trim().pipe(z.email('invalid_email'));
+export const emailSchema = z.string().trim().pipe(z.email('invalid_email'));
 
 export const CREDENTIALS_SCHEMAS = {
   register: z.object({ email: emailSchema, password: z.string().min(MIN_PASSWORD_LENGTH, 'too_short') }),

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { LegalNotice } from '@/components/LegalNotice';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PageHeading } from '@/components/ui/PageHeading';
@@ -9,7 +10,6 @@ import { useI18n } from '@/contexts/I18nContext';
 import { MIN_PASSWORD_LENGTH, type CredentialsMode } from '@/domain/credentials';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
-import { LegalNotice } from './LegalNotice';
 import { OtherSignInMethods } from './OtherSignInMethods';
 import { SubmitOutcomeBanner } from './SubmitOutcomeBanner';
 import type { CredentialsForm } from './useCredentialsForm';

@@ -1,0 +1,39 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { releaseUserPurchases } from '@/functions/src/billing/releaseUserPurchases';
+import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { queryUserChallenges } from '@/functions/src/passkeys/passkeyChallenges';
+import { queryUserPasskeys } from '@/functions/src/passkeys/passkeyDocuments';
+import { removeAuthorContent } from '@/functions/src/publishing/removeAuthorContent';
+import { findAuthUser } from '@/functions/src/signIn/authUsers';
+
+import { removeAuthorReferences } from './removeAuthorReferences';
+
+export interface PurgeOptions {
+  readonly keepsPublishedCourses: boolean;
+}
+
+async function deleteDocuments(query: Query): Promise<void> {
+  const { docs } = await query.select().get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+}
+
+/** Removes everything of `userId` but its deletion marker, which must exist. Every step can be repeated. */
+export async function purgeAccount(
+  dependencies: ServerDependencies,
+  userId: string,
+  options: PurgeOptions,
+): Promise<void> {
+  const { auth, firestore } = dependencies;
+  // First, so that every device is signed out and the address is free even if a later step fails.
+  if (await findAuthUser(auth, { uid: userId })) await auth.deleteUser(userId);
+
+  await deleteDocuments(queryUserPasskeys(firestore, userId));
+  await deleteDocuments(queryUserChallenges(firestore, userId));
+  await firestore.doc(`sessionRevocations/${userId}`).delete();
+  await releaseUserPurchases(dependencies, userId);
+  // Before the catalog: a publishCourse call in flight withdraws its course if the source has gone.
+  await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
+  await removeAuthorContent(dependencies, userId, options);
+  await removeAuthorReferences(firestore, userId);
+}
