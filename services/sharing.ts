@@ -8,4 +8,6 @@ export interface SharedFile {
 export interface Sharing {
   /** Writes `file` as UTF-8 to a temporary location and opens the system's share sheet for it. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the temporary file that the last `shareFile` call left on the device. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -11,4 +11,5 @@ export const browserSharing: Sharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  deleteSharedFiles: () => Promise.resolve(),
 };

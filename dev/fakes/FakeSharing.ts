@@ -8,4 +8,8 @@ export class FakeSharing implements Sharing {
     await writeContent((text) => chunks.push(text));
     this.sharedFiles.push({ fileName, mimeType, text: chunks.join('') });
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }
