@@ -8,6 +8,7 @@ import type { DeviceServices, RemoteServices } from '@/services/services';
 
 import { createEmulatorClient } from './createEmulatorClient';
 import { DEFAULT_EMULATOR_PORTS } from './emulatorSettings';
+import { unsupportedPasskeys } from './fakes/unsupportedPasskeys';
 
 function getMetroHost(): string {
   const hostUri = Constants.expoConfig?.hostUri;
@@ -22,5 +23,6 @@ export function createNativeServices(): DeviceServices & RemoteServices {
     ports: DEFAULT_EMULATOR_PORTS,
     persistence: getReactNativePersistence(AsyncStorage),
   });
-  return { ...createDeviceServices(), ...createRemoteServices(client) };
+  // Passkeys need a domain that is associated with the app, which the emulators lack.
+  return { ...createDeviceServices(), ...createRemoteServices(client), passkeys: unsupportedPasskeys };
 }

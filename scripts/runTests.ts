@@ -1,11 +1,11 @@
 // Usage: runTests.ts [jest | e2e | screenshots] [arguments for that runner]. Without a suite, runs jest and e2e.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { findFreePort } from '@/dev/launcher/findFreePort';
 import { findChromiumPath } from '@/dev/launcher/prerequisites';
 import { DEV_DIRECTORY, PREVIEW_DIRECTORY } from '@/dev/launcher/projectPaths';
 import { runCommand } from '@/dev/launcher/runCommand';
@@ -18,7 +18,7 @@ function runJest(): Promise<void> {
   return runCommand('jest', runnerArguments);
 }
 
-async function runPlaywright(configPath: string): Promise<void> {
+async function runPlaywright(configPath: string, previewPort: number): Promise<void> {
   await runCommand(
     'expo',
     ['export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
@@ -28,10 +28,8 @@ async function runPlaywright(configPath: string): Promise<void> {
     },
   );
 
-  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(0, LOOPBACK_HOST);
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(previewPort, LOOPBACK_HOST);
   await once(server, 'listening');
-  // "localhost", because an IP address is not a valid relying party id for passkeys.
-  process.env.PREVIEW_URL = `http://localhost:${(server.address() as AddressInfo).port}`;
   try {
     await runCommand('playwright', ['test', '--config', configPath, ...runnerArguments]);
   } finally {
@@ -39,10 +37,10 @@ async function runPlaywright(configPath: string): Promise<void> {
   }
 }
 
-async function runSuite(): Promise<void> {
+async function runSuite(previewPort: number): Promise<void> {
   if (!suite || suite === 'jest') await runJest();
-  if (!suite || suite === 'e2e') await runPlaywright('tests/e2e/playwright.config.ts');
-  if (suite === 'screenshots') await runPlaywright('tests/screenshots/playwright.config.ts');
+  if (!suite || suite === 'e2e') await runPlaywright('tests/e2e/playwright.config.ts', previewPort);
+  if (suite === 'screenshots') await runPlaywright('tests/screenshots/playwright.config.ts', previewPort);
 }
 
 runScript(async () => {
@@ -50,5 +48,9 @@ runScript(async () => {
     throw new Error(`Expected the suite to be jest, e2e or screenshots, received ${suite}`);
   }
   if (suite !== 'jest') process.env.CHROMIUM_PATH = findChromiumPath();
-  await runWithTemporaryBackend(runSuite);
+
+  const previewPort = await findFreePort();
+  // The functions accept this origin for passkeys, whose relying party id cannot be an IP address.
+  process.env.PREVIEW_URL = `http://localhost:${previewPort}`;
+  await runWithTemporaryBackend(() => runSuite(previewPort));
 });

@@ -32,6 +32,8 @@ export interface Auth {
   registerWithPassword(email: string, password: string, locale: string): Promise<void>;
   signInWithPassword(email: string, password: string): Promise<void>;
   signInWithCustomToken(token: string): Promise<void>;
+  /** Renews the current user's sign-in. It cannot switch to another account. */
+  reauthenticateWithPassword(password: string): Promise<void>;
   /** Resolves for an unknown address too, so that the result reveals no account. */
   sendPasswordReset(email: string, locale: string): Promise<void>;
   signOut(): Promise<void>;

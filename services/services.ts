@@ -11,6 +11,7 @@ import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
+import type { Passkeys } from './passkeys';
 import type { Recorder } from './recorder';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
@@ -25,6 +26,7 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
+  readonly passkeys: Passkeys;
   readonly recorder: Recorder;
   readonly audioPlayer: AudioPlayer;
   readonly textToSpeech: TextToSpeech;

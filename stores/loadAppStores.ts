@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { type AccountDeletionStore, createAccountDeletionStore } from './account/accountDeletionStore';
 import { type AuthStore, loadAuthStore } from './authStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { loadPreferencesStore, type PreferencesStore } from './preferencesStore';
@@ -7,6 +8,7 @@ import { createUserSessionStore, type UserSessionStore } from './userSessionStor
 
 /** The stores that exist whether or not a user is signed in. */
 export interface AppStores {
+  readonly accountDeletionStore: AccountDeletionStore;
   readonly authStore: AuthStore;
   readonly networkStore: NetworkStore;
   readonly preferencesStore: PreferencesStore;
@@ -23,6 +25,13 @@ export async function loadAppStores(
     loadAuthStore(services, disposeSignal),
     loadPreferencesStore(services, deviceLanguageTags),
   ]);
-  const stores = { authStore, networkStore, preferencesStore };
-  return { ...stores, userSessionStore: createUserSessionStore({ ...stores, services }, disposeSignal) };
+  const userSessionStore = createUserSessionStore(
+    { services, authStore, networkStore, preferencesStore },
+    disposeSignal,
+  );
+  const accountDeletionStore = createAccountDeletionStore(
+    { services, authStore, networkStore, userSessionStore },
+    disposeSignal,
+  );
+  return { accountDeletionStore, authStore, networkStore, preferencesStore, userSessionStore };
 }

@@ -8,9 +8,11 @@ import { TranslatorScreen } from '@/app/ai/translator/TranslatorScreen';
 import { CardBrowserScreen } from '@/app/cardBrowser/CardBrowserScreen';
 import { CourseDetailScreen } from '@/app/catalog/CourseDetailScreen';
 import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
+import { DeleteAccountScreen } from '@/app/deleteAccount/DeleteAccountScreen';
 import { ImportScreen } from '@/app/import/ImportScreen';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { RestoreScreen } from '@/app/onboarding/RestoreScreen';
+import { PasskeysScreen } from '@/app/passkeys/PasskeysScreen';
 import { AccessCodeScreen } from '@/app/paywall/AccessCodeScreen';
 import { LegalDocumentScreen } from '@/app/paywall/LegalDocumentScreen';
 import { PaywallScreen } from '@/app/paywall/PaywallScreen';
@@ -45,6 +47,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Translator" component={TranslatorScreen} />
           <Stack.Screen name="Assistant" component={AssistantScreen} />
           <Stack.Screen name="GenerateCards" component={GenerateCardsScreen} />
+          <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -16,7 +16,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   // Signed out
   Welcome: undefined;
-  CodeSignIn: { channel: 'email' | 'phone' };
+  CodeSignIn: { channel: 'email' | 'phone'; email?: string };
   PasskeySignIn: undefined;
 
   // Signed out or in

@@ -2,6 +2,7 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { type EmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { type MessageServerOptions, startMessageServers } from '@/dev/messages/startMessageServers';
 
 import { buildDevFunctions } from './buildDevFunctions';
 import { exportEmulatorEnvironment } from './emulatorEnvironment';
@@ -15,6 +16,7 @@ interface BackendOptions {
   readonly ports: EmulatorPorts;
   readonly logPath: string;
   readonly dataDirectory?: string;
+  readonly messageServers?: MessageServerOptions;
 }
 
 function waitForTerminationSignal(): Promise<void> {
@@ -29,19 +31,20 @@ export async function runWithBackend(options: BackendOptions, task: () => Promis
   const termination = waitForTerminationSignal();
   mkdirSync(path.dirname(options.logPath), { recursive: true });
 
-  const functionsBuild = await buildDevFunctions();
+  const stopFunctions: (() => Promise<void>)[] = [];
   try {
+    const functionsBuild = await buildDevFunctions();
+    stopFunctions.push(() => functionsBuild.dispose());
     await functionsBuild.watch();
+    stopFunctions.push(await startMessageServers(options.messageServers));
+
     console.log(`Starting the emulators (log: ${path.relative(process.cwd(), options.logPath)})`);
-    const stopEmulators = await startEmulators({ ...options, logStream: createWriteStream(options.logPath) });
-    try {
-      exportEmulatorEnvironment(options.ports);
-      await Promise.race([task(), termination.then(() => Promise.reject(new Error('Interrupted')))]);
-    } finally {
-      await stopEmulators();
-    }
+    stopFunctions.push(await startEmulators({ ...options, logStream: createWriteStream(options.logPath) }));
+    exportEmulatorEnvironment(options.ports);
+
+    await Promise.race([task(), termination.then(() => Promise.reject(new Error('Interrupted')))]);
   } finally {
-    await functionsBuild.dispose();
+    for (const stopService of stopFunctions.reverse()) await stopService();
   }
 }
 

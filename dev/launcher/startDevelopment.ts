@@ -14,13 +14,14 @@ import { runScript } from './runScript';
 import { runWithBackend } from './runWithBackend';
 
 const EXPO_PORT = 8081;
+const INBOX_PORT = 8025;
 
 const { values: flags } = parseArgs({
   options: { phone: { type: 'boolean' }, 'backend-only': { type: 'boolean' } },
 });
 
 function printAddresses(): void {
-  for (const [name, port] of Object.entries(DEFAULT_EMULATOR_PORTS)) {
+  for (const [name, port] of Object.entries({ ...DEFAULT_EMULATOR_PORTS, inbox: INBOX_PORT })) {
     console.log(`  ${name.padEnd(10)} http://${LOOPBACK_HOST}:${port}`);
   }
 }
@@ -43,6 +44,7 @@ const backendOptions = {
   ports: DEFAULT_EMULATOR_PORTS,
   logPath: path.join(ARTIFACTS_DIRECTORY, 'dev-emulators.log'),
   dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data'),
+  messageServers: { inboxPort: INBOX_PORT, printsMessages: true },
 };
 
 runScript(() =>

@@ -6,6 +6,9 @@ import { createStoreGatewayLoader } from './billing/createStoreGatewayLoader';
 import { createServerDependencies } from './common/createServerDependencies';
 import { createFunctions } from './createFunctions';
 import { createMediaSettings } from './media/mediaSettings';
+import { createPasskeyVerification } from './passkeys/passkeyDependencies';
+import { createRelyingParty } from './passkeys/relyingParty';
+import { createCodeDelivery } from './signIn/createCodeDelivery';
 
 setGlobalOptions({
   secrets: [
@@ -15,6 +18,9 @@ setGlobalOptions({
     'AI_TRANSCRIPTION_API_KEY',
     'APP_STORE_PRIVATE_KEY',
     'MEDIA_SIGNING_KEY',
+    'SIGN_IN_CODE_KEY',
+    'SMS_GATEWAY_AUTHORIZATION',
+    'SMTP_URL',
   ],
 });
 
@@ -23,6 +29,8 @@ setGlobalOptions({
 module.exports = createFunctions({
   ...createServerDependencies(initializeApp()),
   ...createConfiguredModels(process.env),
+  ...createCodeDelivery(process.env),
+  ...createPasskeyVerification(() => createRelyingParty(process.env)),
   loadStoreGateway: createStoreGatewayLoader(process.env),
   get mediaSettings() {
     return createMediaSettings(process.env);

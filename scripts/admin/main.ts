@@ -9,6 +9,7 @@ import { runScript } from '@/dev/launcher/runScript';
 import { createServerDependencies } from '@/functions/src/common/createServerDependencies';
 
 import { registerAccessCodeCommands } from './registerAccessCodeCommands';
+import { registerAccountCommands } from './registerAccountCommands';
 import { registerCourseCommands } from './registerCourseCommands';
 import { registerReportCommands } from './registerReportCommands';
 
@@ -34,6 +35,7 @@ runScript(async () => {
     'a Firebase project, reached with Application Default Credentials; the default is the emulators of "npm run dev"',
   );
   registerAccessCodeCommands(program, dependencies);
+  registerAccountCommands(program, dependencies);
   registerCourseCommands(program, dependencies);
   registerReportCommands(program, dependencies);
 

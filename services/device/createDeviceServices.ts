@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/services/services';
 
 import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { devicePasskeys } from './devicePasskeys';
 import { deviceSharing } from './deviceSharing';
 import { deviceSqlite } from './deviceSqlite';
 import { expoAudioPlayer } from './expoAudioPlayer';
@@ -22,6 +23,7 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
+    passkeys: devicePasskeys,
     recorder: expoRecorder,
     audioPlayer: expoAudioPlayer,
     textToSpeech: expoTextToSpeech,

@@ -1,7 +1,9 @@
 import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCustomToken,
@@ -67,6 +69,13 @@ export function createFirebaseAuth({ auth }: FirebaseClient): Auth {
     signInWithPassword: (email, password) =>
       runAuthRequest(signInWithEmailAndPassword(auth, email, password)),
     signInWithCustomToken: (token) => runAuthRequest(signInWithCustomToken(auth, token)),
+    async reauthenticateWithPassword(password) {
+      const user = auth.currentUser;
+      if (!user?.email) throw new AuthError('invalid_credentials', 'The current user has no email address');
+      await runAuthRequest(
+        reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)),
+      );
+    },
     sendPasswordReset(email, locale) {
       auth.languageCode = locale;
       return runAuthRequest(sendPasswordResetEmail(auth, email).catch(ignoreUnknownUser));

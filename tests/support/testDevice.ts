@@ -14,6 +14,7 @@ import { FakeFileStorage } from '@/dev/fakes/FakeFileStorage';
 import { FakeKeyValueStorage } from '@/dev/fakes/FakeKeyValueStorage';
 import { FakeLayoutDirection } from '@/dev/fakes/FakeLayoutDirection';
 import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
+import { FakePasskeys } from '@/dev/fakes/FakePasskeys';
 import { FakeRecorder } from '@/dev/fakes/FakeRecorder';
 import { FakeSharing } from '@/dev/fakes/FakeSharing';
 import { nodeSqlite } from '@/dev/fakes/nodeSqlite';
@@ -40,6 +41,7 @@ export function createTestDevice({ time = Date.now(), timeZone = 'UTC', platform
     keyValueStorage: new FakeKeyValueStorage(),
     layoutDirection: new FakeLayoutDirection(),
     network: new FakeNetwork(),
+    passkeys: new FakePasskeys(),
     recorder: new FakeRecorder(),
     audioPlayer: new FakeAudioPlayer(),
     textToSpeech: new FakeTextToSpeech(),

@@ -57,10 +57,10 @@ export function defineCallable<Contract extends CallableContract>(
 /** Defines a callable that a signed-out user may call, such as a step of a sign-in. */
 export function definePublicCallable<Contract extends CallableContract>(
   contract: Contract,
-  handler: Handler<Contract, CallableRequest['rawRequest']>,
+  handler: Handler<Contract, CallableRequest>,
   options: CallableOptions = {},
 ): Callable {
   return onCall({ region: FUNCTIONS_REGION, ...options }, (request) =>
-    runHandler(contract, handler, request.data, request.rawRequest),
+    runHandler(contract, handler, request.data, request),
   );
 }
