@@ -18,7 +18,16 @@ export async function deleteUserStorage(
   { keyValueStorage, fileStorage }: { keyValueStorage: KeyValueStorage; fileStorage: FileStorage },
   userId: string,
 ): Promise<void> {
+  // The keys go last, so that listStoredUserIds still finds the account after an interrupted deletion.
+  await fileStorage.deleteDirectory(getUserDirectory(userId));
   const keys = await keyValueStorage.getAllKeys();
   await keyValueStorage.multiRemove(keys.filter((key) => key.startsWith(getUserKeyPrefix(userId))));
-  await fileStorage.deleteDirectory(getUserDirectory(userId));
+}
+
+/** The accounts that have data on this device. */
+export async function listStoredUserIds(keyValueStorage: KeyValueStorage): Promise<string[]> {
+  const keys = await keyValueStorage.getAllKeys();
+  return [
+    ...new Set(keys.filter((key) => key.startsWith(`${FORMAT_VERSION}/`)).map((key) => key.split('/')[1])),
+  ];
 }
