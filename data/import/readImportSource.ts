@@ -54,7 +54,7 @@ export async function readImportFile(
 ): Promise<ImportSource> {
   const source: ImportSource = (await isZipArchive(file))
     ? { format: 'package', preview: await readAnkiPackage(file, sqlite, task) }
-    : await readImportText(await readUtf8Text(file, task), {}, task);
+    : await readImportText(await readUtf8Text(file), {}, task);
   assertHasRows(source.preview);
   return source;
 }
