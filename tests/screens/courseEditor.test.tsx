@@ -129,8 +129,10 @@ test('warns of a front that the set already has or that was just added', async (
 test('keeps a card that a full disk refused and adds it on retry', async () => {
   const { device } = await openEditor([]);
   await pressButton('Add cards');
-  device.keyValueStorage.capacityBytes = device.keyValueStorage.usedBytes + 200;
-  await typeCard('olla', 'pot');
+  await enterText(FRONT, 'olla');
+  await enterText(BACK, 'pot');
+  device.keyValueStorage.capacityBytes = 0;
+  await pressButton('Add card');
   expect(await screen.findByText('Not saved: olla')).toBeOnTheScreen();
 
   device.keyValueStorage.capacityBytes = Infinity;
