@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CardFormFields } from '@/components/CardFormFields';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import { type CardText, cardTextSchema } from '@/domain/card';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -25,7 +24,7 @@ export function ProposalEditorSheet({
   ...languages
 }: ProposalEditorSheetProps): ReactElement {
   const { t } = useI18n();
-  const { form, discardChanges } = useDraftForm<CardText>({
+  const draftForm = useDraftForm<CardText>({
     schema: cardTextSchema,
     initialValues: initialText,
     draftTarget: null,
@@ -36,18 +35,16 @@ export function ProposalEditorSheet({
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (await discardChanges()) onClose();
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
+      draftForm={draftForm}
       isVisible={isVisible}
-      onClose={requestClose}
       title={t('courseEditor.card.edit')}
-      footer={<Button testID="save-card" label={t('common.save')} onPress={form.handleSubmit(saveText)} />}
+      submitLabel={t('common.save')}
+      onSubmit={saveText}
+      onClose={onClose}
     >
-      <CardFormFields form={form} course={languages} />
-    </BottomSheet>
+      <CardFormFields form={draftForm.form} course={languages} />
+    </FormSheet>
   );
 }

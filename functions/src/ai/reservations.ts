@@ -17,6 +17,7 @@ import {
   storedAiUsageSchema,
 } from '@/domain/ai/quota';
 import { DAY_MS, type LocalDate } from '@/domain/localDate';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
 import type { AiOperation } from './aiOperation';
@@ -56,7 +57,7 @@ export function reserveRequest(
   const requestReference = getRequestCollection(firestore, userId).doc(id);
   const usageCollection = getUsageCollection(firestore, userId);
 
-  return firestore.runTransaction<Reservation | null>(async (transaction) => {
+  return runUserTransaction<Reservation | null>(firestore, userId, async (transaction) => {
     const earlierAttempt = (await transaction.get(requestReference)).data() as RequestDocument | undefined;
     const [latestUsage] = (await transaction.get(usageCollection.orderBy('date', 'desc').limit(1))).docs;
     const now = getTime();
