@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +16,10 @@ export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
   const [answer, setAnswer] = useState('');
   const [wasAnswerWrong, setWasAnswerWrong] = useState(false);
   const isAnswerEmpty = answer.trim() === '';
+  const questionText = t('paywall.gate.question', {
+    first: question.firstFactor,
+    second: question.secondFactor,
+  });
 
   function submitAnswer(): void {
     if (isAnswerEmpty) return;
@@ -31,17 +37,23 @@ export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
     >
       <IconTile icon="people" size={64} />
       <PageHeading title={t('paywall.gate.title')} message={t('paywall.gate.message')} />
-      <TextField
-        testID="gate-answer"
-        label={t('paywall.gate.question', { first: question.firstFactor, second: question.secondFactor })}
-        error={wasAnswerWrong && isAnswerEmpty ? t('paywall.gate.wrongAnswer') : undefined}
-        value={answer}
-        onChangeText={setAnswer}
-        onSubmitEditing={submitAnswer}
-        inputMode="numeric"
-        autoComplete="off"
-        maxLength={4}
-      />
+      <Card>
+        <AppText variant="heading" accessibilityLiveRegion="polite">
+          {questionText}
+        </AppText>
+        <TextField
+          testID="gate-answer"
+          label={questionText}
+          isLabelHidden
+          error={wasAnswerWrong && isAnswerEmpty ? t('paywall.gate.wrongAnswer') : undefined}
+          value={answer}
+          onChangeText={setAnswer}
+          onSubmitEditing={submitAnswer}
+          inputMode="numeric"
+          autoComplete="off"
+          maxLength={4}
+        />
+      </Card>
     </Screen>
   );
 }

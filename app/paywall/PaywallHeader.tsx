@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaywallTrigger } from '@/app/navigation/routes';
@@ -17,11 +17,13 @@ type PaywallHeaderProps = { trigger: PaywallTrigger; course?: CourseMetadata };
 
 export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactElement {
   const { t } = useI18n();
-  const heading = useUserData((data) => {
+  const currentHeading = useUserData((data): PaywallTrigger | 'open_course' => {
     if (trigger !== 'locked_course') return trigger;
     if (!course) return 'settings';
     return hasCourseAccess(course, createAccessContext(data, data.now)) ? 'open_course' : 'locked_course';
   });
+  // Fixed at the first render, so that the wording does not change while the paywall closes.
+  const [heading] = useState(currentHeading);
 
   return (
     <>

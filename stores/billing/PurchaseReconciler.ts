@@ -1,5 +1,5 @@
-import { createAccessContext } from '@/domain/access';
-import { needsRenewalCheck } from '@/domain/billing/accessStatus';
+import { type AccessContext, createAccessContext } from '@/domain/access';
+import { getAccessStatus, needsRenewalCheck } from '@/domain/billing/accessStatus';
 import { refreshSubscriptionsContract } from '@/domain/billing/purchaseContracts';
 
 import { deliverPurchases, type PurchaseDependencies } from './deliverPurchases';
@@ -12,8 +12,7 @@ export class PurchaseReconciler {
   constructor(private readonly dependencies: PurchaseDependencies) {}
 
   isRenewalUnconfirmed(): boolean {
-    const { database, services } = this.dependencies;
-    const { entitlements, now } = createAccessContext(database.getSnapshot(), services.clock.getTime());
+    const { entitlements, now } = this.getAccessContext();
     return entitlements.some((entitlement) => needsRenewalCheck(entitlement, now));
   }
 
@@ -42,7 +41,14 @@ export class PurchaseReconciler {
     const { database, services, disposeSignal } = this.dependencies;
     if (disposeSignal.aborted || !this.isRenewalUnconfirmed()) return true;
     await services.backend.callFunction(refreshSubscriptionsContract, {});
-    return (await database.sync()).status === 'synced';
+    await database.sync();
+    // The store may renew some moments after the period ends.
+    return getAccessStatus(this.getAccessContext()).state !== 'renewal_unconfirmed';
+  }
+
+  private getAccessContext(): AccessContext {
+    const { database, services } = this.dependencies;
+    return createAccessContext(database.getSnapshot(), services.clock.getTime());
   }
 }
 

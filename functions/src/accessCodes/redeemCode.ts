@@ -5,6 +5,7 @@ import { deriveId } from '@/domain/ids';
 import { DAY_MS, HOUR_MS, MAX_TIMESTAMP } from '@/domain/localDate';
 import { getEntitlementCollection } from '@/functions/src/billing/billingDocuments';
 import { consumeRateLimit, type RateLimit } from '@/functions/src/common/consumeRateLimit';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
 import { type AccessCodeTerms, getAccessCodeDocument, getAccessCodeStatus } from './accessCodeDocuments';
@@ -38,7 +39,7 @@ export async function redeemCode(
   const entitlementCollection = getEntitlementCollection(firestore, userId);
   const entitlementId = deriveId('accessCode', code);
 
-  return firestore.runTransaction(async (transaction): Promise<RedemptionResult> => {
+  return runUserTransaction(firestore, userId, async (transaction): Promise<RedemptionResult> => {
     const accessCode = (await transaction.get(codeDocument)).data();
     if (!accessCode) return { status: 'unknown' };
     const { docs } = await transaction.get(entitlementCollection);

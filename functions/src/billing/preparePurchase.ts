@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { isProductOwned } from '@/domain/billing/accessStatus';
 import type { preparePurchaseContract } from '@/domain/billing/purchaseContracts';
 import type { ResponseOf } from '@/domain/callable';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { readEntitlements } from '@/functions/src/sync/readEntitlements';
 
@@ -13,7 +14,7 @@ import { findProduct } from './findProduct';
 
 function getOrCreateAccountToken(firestore: Firestore, userId: string): Promise<string> {
   const accountDocument = getBillingAccountCollection(firestore).doc(userId);
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, userId, async (transaction) => {
     const account = (await transaction.get(accountDocument)).data();
     if (account) return account.accountToken;
     const accountToken = randomUUID();
