@@ -17,6 +17,7 @@ export function useCountdown(durationMs: number): Countdown {
   useEffect(() => {
     if (state.remainingMs === 0) return undefined;
     return clock.startTimer(() => {
+      // The absolute value keeps a clock that was set back from extending the wait.
       const elapsedMs = Math.abs(clock.getTime() - state.startedAt);
       setState({ ...state, remainingMs: Math.max(0, durationMs - elapsedMs) });
     }, SECOND_MS);

@@ -54,6 +54,7 @@ export function PasskeyRow({ passkey, onRemoved }: PasskeyRowProps): ReactElemen
       subtitle={`${addedText}\n${usageText}`}
       trailing={
         <IconButton
+          testID="remove-passkey"
           icon="trash-outline"
           color="danger"
           accessibilityLabel={t('passkeys.removal.label', { name })}

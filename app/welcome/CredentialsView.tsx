@@ -70,7 +70,7 @@ export function CredentialsView({ mode, form }: CredentialsViewProps): ReactElem
       )}
       {hasPassword && (
         <>
-          <OtherSignInMethods hasPasskeyOption={mode === 'signIn'} />
+          <OtherSignInMethods control={form.control} hasPasskeyOption={mode === 'signIn'} />
           <LegalNotice />
         </>
       )}

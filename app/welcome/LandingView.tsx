@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LanguageSheet } from '@/components/LanguageSheet';
 import { Logo } from '@/components/Logo';
@@ -11,6 +12,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAppStores } from '@/contexts/StoresContext';
 import type { CredentialsMode } from '@/domain/credentials';
 import { UI_LANGUAGES } from '@/domain/languages';
 import { useAuthSession } from '@/hooks/useAuthSession';
@@ -27,6 +29,7 @@ export function LandingView({
   const { t, locale } = useI18n();
   const { changeUiLanguage } = usePreferences();
   const { isAuthSessionExpired } = useAuthSession();
+  const { isAccountDeleted } = useStore(useAppStores().accountDeletionStore);
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
 
   return (
@@ -56,7 +59,10 @@ export function LandingView({
           onPress={() => setIsLanguageSheetVisible(true)}
         />
       </View>
-      {isAuthSessionExpired && <Banner tone="warning" message={t('welcome.sessionExpired')} />}
+      {isAccountDeleted && <Banner tone="success" message={t('deleteAccount.done')} />}
+      {isAuthSessionExpired && !isAccountDeleted && (
+        <Banner tone="warning" message={t('welcome.sessionExpired')} />
+      )}
       <View style={styles.content}>
         <WelcomeIllustration />
         <Entrance index={4} style={styles.introduction}>

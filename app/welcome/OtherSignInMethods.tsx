@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useI18n } from '@/contexts/I18nContext';
+import type { Credentials } from '@/domain/credentials';
 
-export function OtherSignInMethods({ hasPasskeyOption }: { hasPasskeyOption: boolean }): ReactElement {
+type OtherSignInMethodsProps = { control: Control<Credentials>; hasPasskeyOption: boolean };
+
+export function OtherSignInMethods({ control, hasPasskeyOption }: OtherSignInMethodsProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const email = useWatch({ control, name: 'email' });
 
   return (
     <>
@@ -18,7 +23,7 @@ export function OtherSignInMethods({ hasPasskeyOption }: { hasPasskeyOption: boo
           testID="email-code-sign-in"
           icon="mail-outline"
           title={t('welcome.otherMethods.emailCode')}
-          onPress={() => navigation.navigate('CodeSignIn', { channel: 'email' })}
+          onPress={() => navigation.navigate('CodeSignIn', { channel: 'email', email })}
         />
         <ListRow
           testID="phone-code-sign-in"

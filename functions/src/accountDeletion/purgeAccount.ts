@@ -1,3 +1,4 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Query } from 'firebase-admin/firestore';
 
 import { releaseUserPurchases } from '@/functions/src/billing/releaseUserPurchases';
@@ -5,12 +6,15 @@ import type { ServerDependencies } from '@/functions/src/common/serverDependenci
 import { queryUserChallenges } from '@/functions/src/passkeys/passkeyChallenges';
 import { queryUserPasskeys } from '@/functions/src/passkeys/passkeyDocuments';
 import { removeAuthorContent } from '@/functions/src/publishing/removeAuthorContent';
-import { findAuthUser } from '@/functions/src/signIn/authUsers';
 
 import { removeAuthorReferences } from './removeAuthorReferences';
 
 export interface PurgeOptions {
   readonly keepsPublishedCourses: boolean;
+}
+
+function ignoreMissingUser(error: unknown): void {
+  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
 }
 
 async function deleteDocuments(query: Query): Promise<void> {
@@ -26,7 +30,7 @@ export async function purgeAccount(
 ): Promise<void> {
   const { auth, firestore } = dependencies;
   // First, so that every device is signed out and the address is free even if a later step fails.
-  if (await findAuthUser(auth, { uid: userId })) await auth.deleteUser(userId);
+  await auth.deleteUser(userId).catch(ignoreMissingUser);
 
   await deleteDocuments(queryUserPasskeys(firestore, userId));
   await deleteDocuments(queryUserChallenges(firestore, userId));
