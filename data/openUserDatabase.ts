@@ -14,7 +14,6 @@ import { SyncRunner } from './sync/SyncRunner';
 import { SyncScheduler } from './sync/SyncScheduler';
 import type { UserDatabase } from './userDatabase';
 import { UserDatabaseError } from './userDatabaseError';
-import { deleteUserStorage } from './userStorage';
 
 const VALIDATED_CHANGES_PER_SLICE = 250;
 
@@ -43,11 +42,6 @@ export async function openUserDatabase(dependencies: UserDatabaseDependencies): 
     scheduler.scheduleUpload(validChanges);
   }
 
-  function dispose(): Promise<void> {
-    scheduler.cancelTimer();
-    return state.dispose();
-  }
-
   const context = { state, commitChanges };
   return {
     getSnapshot: () => state.publisher.snapshot,
@@ -68,10 +62,9 @@ export async function openUserDatabase(dependencies: UserDatabaseDependencies): 
     sync: () => scheduler.syncNow(),
     setOnline: (isOnline) => scheduler.setOnline(isOnline),
     repairLocalData: () => scheduler.repairNow(),
-    dispose,
-    async deleteLocalData() {
-      await dispose();
-      await deleteUserStorage(dependencies, userId);
+    dispose() {
+      scheduler.cancelTimer();
+      return state.dispose();
     },
   };
 }

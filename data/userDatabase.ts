@@ -184,6 +184,4 @@ export interface UserDatabase {
   repairLocalData(): Promise<SyncOutcome>;
   /** Stops syncing and resolves once no write is in progress. Unsynced changes stay on the device. */
   dispose(): Promise<void>;
-  /** Disposes, then deletes everything under the account's key prefix and directory. */
-  deleteLocalData(): Promise<void>;
 }

@@ -61,6 +61,7 @@ test.each([
   'rateLimits',
   'signInCodes',
   'passkeys',
+  'passkeyChallenges',
   'contentReports',
   'deletedUsers',
   'sessionRevocations',

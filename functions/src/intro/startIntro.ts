@@ -1,6 +1,7 @@
 import { startIntroContract } from '@/domain/sync/contracts';
 import { createIntroDocuments } from '@/domain/sync/introDocuments';
 import type { Callable } from '@/functions/src/common/defineCallable';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { defineSyncCallable } from '@/functions/src/sync/defineSyncCallable';
 
@@ -9,7 +10,7 @@ export function createStartIntro(dependencies: ServerDependencies): Callable {
   const { firestore, getTime } = dependencies;
 
   return defineSyncCallable(dependencies, startIntroContract, (_request, userId) =>
-    firestore.runTransaction(async (transaction) => {
+    runUserTransaction(firestore, userId, async (transaction) => {
       const user = await transaction.get(firestore.doc(`users/${userId}`));
       if (user.exists) return { introEndsAt: user.get('introEndsAt') as number };
 

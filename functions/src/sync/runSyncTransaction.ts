@@ -3,6 +3,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { ReviewItem } from '@/domain/reviewItem';
 import type { ServerDocumentStore, StoredReviewLog } from '@/domain/sync/acceptChanges';
 import { type CardDocument, type CourseDocument, getSyncHeadPath } from '@/domain/sync/documents';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 
 import { BufferedCollection } from './BufferedCollection';
 import { fromReviewItemDocument, toReviewItemDocument } from './reviewItemDocument';
@@ -26,7 +27,7 @@ export function runSyncTransaction<Result>(
 ): Promise<Result> {
   const user = firestore.doc(`users/${userId}`);
 
-  return firestore.runTransaction(async (transaction) => {
+  return runUserTransaction(firestore, userId, async (transaction) => {
     const courses = new BufferedCollection<CourseDocument>(transaction, user.collection('courses'));
     const cards = new BufferedCollection<CardDocument>(transaction, user.collection('cards'));
     const logs = new BufferedCollection<StoredReviewLog>(transaction, user.collection('reviewLogs'));

@@ -1,5 +1,5 @@
 import { openUserDatabase } from '@/data/openUserDatabase';
-import { getUserDirectory, getUserKeyPrefix } from '@/data/userStorage';
+import { deleteUserStorage, getUserDirectory, getUserKeyPrefix, listStoredUserIds } from '@/data/userStorage';
 import { openLocalDevice } from '@/tests/support/localDevice';
 import {
   addCourse,
@@ -129,13 +129,18 @@ describe('invalid stored data', () => {
   });
 });
 
-test("deleteLocalData removes this account's keys and files, and no other account's", async () => {
+test("deleteUserStorage removes this account's keys and files, and no other account's", async () => {
   const { database, device } = await openStudiedDevice();
   const otherUserKey = `${getUserKeyPrefix(`${device.userId}0`)}draft`;
   await device.keyValueStorage.setItem(otherUserKey, 'kept');
   await device.fileStorage.writeFile(`${getUserDirectory(device.userId)}/media/audio`, 'removed');
 
-  await Promise.all([database.sync(), database.deleteLocalData()]);
+  expect(await listStoredUserIds(device.keyValueStorage)).toEqual(['user-1', 'user-10']);
+
+  await Promise.all([
+    database.sync(),
+    database.dispose().then(() => deleteUserStorage(device, device.userId)),
+  ]);
 
   expect(await device.keyValueStorage.getAllKeys()).toEqual([otherUserKey]);
   expect(device.fileStorage.files.size).toBe(0);
