@@ -10,9 +10,8 @@ import type { RefusalReason } from '@/domain/ai/contracts';
 import type { AiQuota } from '@/domain/ai/quota';
 import { DAILY_AI_REQUEST_LIMITS } from '@/domain/billing/planLimits';
 import { getLocalDate } from '@/domain/localDate';
+import { useAiConsent } from '@/hooks/useAiConsent';
 import type { AiOutcome, AiRequestFailure } from '@/stores/ai/aiRequestStore';
-
-import { useAiConsent } from './useAiConsent';
 
 export interface AiRequest {
   readonly isPending: boolean;

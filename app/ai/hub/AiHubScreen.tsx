@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useAiConsent } from '@/app/ai/useAiConsent';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAiConsent } from '@/hooks/useAiConsent';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ConversationEntry } from './ConversationEntry';
