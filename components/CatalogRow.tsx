@@ -59,7 +59,7 @@ export function CatalogRow({
     <Card testID={testID} onPress={openCourse} style={styles.row}>
       <SeriesArtwork series={entry.series} size={64} />
       <View style={styles.details}>
-        <AppText variant="bodyStrong" lang={textLang} numberOfLines={3} style={styles.text}>
+        <AppText variant="bodyStrong" lang={textLang} style={styles.text}>
           {entry.title}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2} style={styles.text}>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { useDialog } from '@/contexts/DialogContext';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -14,6 +13,7 @@ import {
   reportFormSchema,
   type ReportTarget,
 } from '@/domain/catalog/reports';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 
@@ -47,7 +47,7 @@ function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps): 
   const { kind } = target;
   const { t } = useI18n();
   const { backend } = useServices();
-  const { confirm } = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const { control, formState, getValues, handleSubmit, setError } = useForm<ReportForm>({
@@ -68,16 +68,7 @@ function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps): 
   }
 
   async function confirmClose(): Promise<void> {
-    const canClose =
-      getValues('comment').trim() === '' ||
-      (await confirm({
-        title: t('common.discardChanges.title'),
-        message: t('common.discardChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (getValues('comment').trim() === '' || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -86,17 +77,21 @@ function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps): 
       title={t(`reports.titles.${kind}`)}
       onClose={confirmClose}
       footer={
-        <Button
-          testID="send-report"
-          label={t('reports.send')}
-          isLoading={formState.isSubmitting}
-          isDisabled={!isOnline}
-          onPress={handleSubmit(sendReport)}
-        />
+        <>
+          {!!formState.errors.root?.message && (
+            <Banner tone="danger" message={formState.errors.root.message} />
+          )}
+          <Button
+            testID="send-report"
+            label={t('reports.send')}
+            isLoading={formState.isSubmitting}
+            isDisabled={!isOnline}
+            onPress={handleSubmit(sendReport)}
+          />
+        </>
       }
     >
       {!isOnline && <OfflineBanner />}
-      {!!formState.errors.root?.message && <Banner tone="danger" message={formState.errors.root.message} />}
       <Controller
         control={control}
         name="category"

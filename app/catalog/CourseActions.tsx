@@ -2,23 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonAction } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { createAccessContext } from '@/domain/access';
+import { isProductOwned } from '@/domain/billing/accessStatus';
 import type { CourseMetadata } from '@/domain/course';
 import { useDownloadAction } from '@/hooks/useDownloadAction';
 import { useDownloadsState } from '@/hooks/useDownloadsState';
 import { useIsCourseLocked } from '@/hooks/useIsCourseLocked';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUserData } from '@/hooks/useUserData';
 
-type CourseActionsProps = { course: CourseMetadata; isEnrolled: boolean; canBuy: boolean };
+type CourseActionsProps = { course: CourseMetadata; isEnrolled: boolean; hasProduct: boolean };
 
-export function CourseActions({ course, isEnrolled, canBuy }: CourseActionsProps): ReactElement {
+export function CourseActions({ course, isEnrolled, hasProduct }: CourseActionsProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
   const runAction = useDownloadAction();
   const isOnline = useIsOnline();
   const isLocked = useIsCourseLocked(course);
+  const isOwned = useUserData((state) => isProductOwned(createAccessContext(state, state.now), course.id));
   const startCourse = useDownloadsState((state) => state.startCourse);
   const [isStarting, setIsStarting] = useState(false);
 
@@ -37,50 +41,51 @@ export function CourseActions({ course, isEnrolled, canBuy }: CourseActionsProps
     if (hasStarted && navigation.isFocused()) openStudySession();
   }
 
-  if (isLocked) {
-    const paywallButtonProps = { isDisabled: !isOnline, style: styles.paywallButton };
-    return (
-      <View style={styles.paywallButtons}>
-        {canBuy && (
-          <Button
-            {...paywallButtonProps}
-            variant="secondary"
-            label={t('catalog.detail.buy')}
-            onPress={() => openPaywall('course')}
-          />
-        )}
-        <Button
-          {...paywallButtonProps}
-          icon="lock-open"
-          label={t('catalog.detail.subscribe')}
-          onPress={() => openPaywall()}
-        />
-      </View>
-    );
+  function getMainAction(): ButtonAction & { testID?: string } {
+    if (isLocked) {
+      return {
+        label: t('catalog.detail.subscribe'),
+        icon: 'lock-open',
+        isDisabled: !isOnline,
+        onPress: () => openPaywall(),
+      };
+    }
+    if (isEnrolled && !isStarting) {
+      return {
+        testID: 'study-course',
+        label: t('catalog.detail.study'),
+        icon: 'play',
+        onPress: openStudySession,
+      };
+    }
+    return {
+      testID: 'start-course',
+      label: t('catalog.detail.start'),
+      icon: 'play',
+      isLoading: isStarting,
+      isDisabled: !isOnline,
+      onPress: enrollAndStudy,
+    };
   }
-  if (isEnrolled && !isStarting) {
-    return (
-      <Button
-        testID="study-course"
-        icon="play"
-        label={t('catalog.detail.study')}
-        onPress={openStudySession}
-      />
-    );
-  }
+
   return (
-    <Button
-      testID="start-course"
-      icon="play"
-      label={t('catalog.detail.start')}
-      isLoading={isStarting}
-      isDisabled={!isOnline}
-      onPress={enrollAndStudy}
-    />
+    <View style={styles.buttons}>
+      {hasProduct && !isOwned && (
+        <Button
+          variant="secondary"
+          label={t('catalog.detail.buy')}
+          isDisabled={!isOnline}
+          onPress={() => openPaywall('course')}
+          style={styles.button}
+        />
+      )}
+      <Button {...getMainAction()} style={[styles.button, styles.mainButton]} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paywallButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  paywallButton: { flexGrow: 1, minWidth: 120, maxWidth: '100%' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  mainButton: { flexGrow: 2 },
 });

@@ -60,7 +60,7 @@ export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDet
       testID="course-detail-screen"
       title={t('catalog.detail.title')}
       actions={<CourseMenu course={course} isEnrolled={isEnrolled} />}
-      footer={<CourseActions course={course} isEnrolled={isEnrolled} canBuy={!!entry?.productId} />}
+      footer={<CourseActions course={course} isEnrolled={isEnrolled} hasProduct={!!entry?.productId} />}
     >
       {!isOnline && <OfflineBanner message={t('catalog.offline')} />}
       {entry === null && (

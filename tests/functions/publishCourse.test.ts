@@ -4,8 +4,11 @@ import { DAY_MS } from '@/domain/localDate';
 import { readPublishedCourse } from '@/functions/src/catalog/catalogDocuments';
 import { withdrawCourse } from '@/functions/src/catalog/withdrawCourse';
 import { createPublishingFunctions } from '@/functions/src/publishing/createPublishingFunctions';
+import { createSyncFunctions } from '@/functions/src/sync/createSyncFunctions';
 import { fetchCards, importTestCourse, publishTestCourse } from '@/tests/support/catalog';
 import { callAsUser, readCollection, server } from '@/tests/support/server';
+
+const SYNC_FIELDS = { isReversed: false, createdAt: 0, updatedAt: 0, fieldStamps: {} };
 
 /** Writes an own course as syncEdits would. The cards' positions run against their ids. */
 async function createOwnCourse({
@@ -19,11 +22,18 @@ async function createOwnCourse({
   const user = server.firestore.doc(`users/${userId}`);
   const batch = server.firestore.batch().set(user, { displayName });
   const courseFields = { title: 'Kitchen', description: '', langFrom: 'en', langTo: 'es', isDeleted: false };
-  batch.set(user.collection('courses').doc(courseId), { ...courseFields, ...course });
+  batch.set(user.collection('courses').doc(courseId), {
+    ...courseFields,
+    ...SYNC_FIELDS,
+    id: courseId,
+    ...course,
+  });
   for (let index = 0; index < cardCount; index++) {
     const text = { front: `front ${index}`, back: 'back', example: '', note: '' };
     batch.set(user.collection('cards').doc(`card-${index}`), {
       ...text,
+      ...SYNC_FIELDS,
+      id: `card-${index}`,
       courseId,
       isDeleted: false,
       position: -index,
@@ -138,6 +148,25 @@ test('unpublishing deletes the text, and the next version continues the numberin
 
   expect(await readCourseDocuments(catalogCourseId)).toEqual([null, []]);
   expect(await publish()).toMatchObject({ version: 2 });
+});
+
+test('deleting a published course withdraws it', async () => {
+  const courseId = randomUUID();
+  const { user, publish } = await createOwnCourse({ courseId });
+  const { catalogCourseId } = await publish();
+
+  await callAsUser(createSyncFunctions(server).syncEdits, user.id, {
+    edits: [{ type: 'deleteCourse', courseId }],
+  });
+
+  expect(await readCourseDocuments(catalogCourseId)).toEqual([null, []]);
+});
+
+test('a publication that is in progress when the account is deleted writes nothing', async () => {
+  const userId = randomUUID();
+  await server.firestore.doc(`deletedUsers/${userId}`).set({});
+
+  await expect(publishTestCourse({ userId })).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test('the author cannot undo a takedown by unpublishing', async () => {

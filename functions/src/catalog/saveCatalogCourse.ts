@@ -1,6 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { type CatalogEntry, PREVIEW_CARD_COUNT, previewCardSchema } from '@/domain/catalog/catalogEntry';
 import { createQueryFields } from '@/domain/catalog/catalogQuery';
 import { CARDS_PER_PAGE } from '@/domain/catalog/courseCards';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { hashContent } from '@/functions/src/media/mediaIds';
 
@@ -64,7 +67,7 @@ export async function saveCatalogCourse(
   const detailsHash = hashContent(JSON.stringify(details));
   const reference = getCatalogCollection(firestore).doc(details.id);
 
-  return firestore.runTransaction(async (transaction): Promise<SaveOutcome> => {
+  async function writeCourse(transaction: Transaction): Promise<SaveOutcome> {
     const previous = (await transaction.get(reference)).data();
     if (previous?.isTakenDown) return { status: 'taken_down' };
     const hasSameCards = previous?.published && previous.cardsHash === cardsHash;
@@ -100,5 +103,9 @@ export async function saveCatalogCourse(
       );
     }
     return { status: previous ? 'updated' : 'created', version: entry.version };
-  });
+  }
+
+  return details.ownerId === null
+    ? firestore.runTransaction(writeCourse)
+    : runUserTransaction(firestore, details.ownerId, writeCourse);
 }

@@ -58,7 +58,7 @@ export async function publishCourse(
       .sort(compareCardPositions),
   });
 
-  // A deletion of the course or the account during this call found nothing to unpublish.
+  // A deletion of the course during this call found nothing to unpublish.
   if ((await course.ref.get()).get('isDeleted') !== false) {
     await unpublishCourse(firestore, userId, courseId);
     return { status: 'not_found' };

@@ -11,6 +11,7 @@ import {
 } from '@/functions/src/catalog/catalogDocuments';
 import { consumeRateLimit, type RateLimit } from '@/functions/src/common/consumeRateLimit';
 import { type Callable, defineCallable } from '@/functions/src/common/defineCallable';
+import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
 import { getReportCollection } from './contentReports';
@@ -46,9 +47,10 @@ async function reportContent(
   if (excerpt === null) return { status: 'not_found' };
 
   // The id derives from the content, so that a retry after a lost response adds no second report.
-  await getReportCollection(firestore)
-    .doc(deriveId(userId, JSON.stringify(report)))
-    .set({ ...report, excerpt, reporterId: userId, createdAt: getTime() });
+  const reference = getReportCollection(firestore).doc(deriveId(userId, JSON.stringify(report)));
+  await runUserTransaction(firestore, userId, async (transaction) => {
+    transaction.set(reference, { ...report, excerpt, reporterId: userId, createdAt: getTime() });
+  });
   return { status: 'reported' };
 }
 
