@@ -15,6 +15,8 @@ test.each([
   ['en', 'a class assignment about Essex'],
   ['en', 'Dogs bite'],
   ['sv', 'slut'],
+  ['tr', 'I am ile başlayan cümleler'],
+  ['fr', 'En espagnol, con veut dire avec'],
   ['pl', 'jajko'],
   ['pt', 'comer'],
   ['it', 'il pesce'],
