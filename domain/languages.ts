@@ -19,6 +19,7 @@ export type TextDirection = 'ltr' | 'rtl';
 export const DEFAULT_UI_LANGUAGE: UiLanguage = 'en';
 
 const RTL_LANGUAGES: ReadonlySet<string> = new Set<StudyLanguage>(['ar', 'fa', 'he', 'ur']);
+const UNSPACED_LANGUAGES: ReadonlySet<string> = new Set<StudyLanguage>(['ja', 'km', 'th', 'zh']);
 
 export function isUiLanguage(languageTag: string): languageTag is UiLanguage {
   return UI_LANGUAGES.some((language) => language === languageTag);
@@ -35,6 +36,11 @@ export function getPrimaryLanguage(languageTag: string): string {
 
 export function getTextDirection(languageTag: string): TextDirection {
   return RTL_LANGUAGES.has(getPrimaryLanguage(languageTag)) ? 'rtl' : 'ltr';
+}
+
+/** Whether the language is written without spaces between words. */
+export function isUnspacedLanguage(languageTag: string): boolean {
+  return UNSPACED_LANGUAGES.has(getPrimaryLanguage(languageTag));
 }
 
 /** Returns the first supported entry of `preferredLanguageTags`, which is in order of preference. */

@@ -27,8 +27,7 @@ export function RequestNotice({ refusalReason, onRetry }: RequestNoticeProps): R
   if (!isOnline) return <OfflineBanner message={t('ai.offline.message')} />;
   if (refusalReason || onRetry) {
     const reason = refusalReason ?? 'no_reply';
-    const action =
-      onRetry && reason === 'no_reply' ? { label: t('common.retry'), onPress: onRetry } : undefined;
+    const action = onRetry && { label: t('common.retry'), onPress: onRetry };
     return <Banner tone="danger" message={t(`ai.refusals.${reason}`)} action={action} />;
   }
   if (!quota || getRemainingRequestCount(quota) > LOW_REMAINING_COUNT) return null;

@@ -10,12 +10,19 @@ function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-test('a long-pressed phrase from a chat becomes the fourth card of Kitchen', async ({ page }) => {
+test('a turn reads top to bottom, and a long-pressed phrase becomes the fourth card of Kitchen', async ({
+  page,
+}) => {
   const { userId } = await openSignedInApp(page, { profile: CONSENTED_PROFILE, prepare: createKitchen });
   await page.getByRole('tab', { name: 'AI' }).click();
   await pressButton(page, 'Start a conversation');
   await page.getByTestId('start-conversation').click();
-  await sendChatMessage(page, 'Hola');
+  await sendChatMessage(page, 'Yo quiere un café');
+  const [messageBox, correctionBox, replyBox] = await Promise.all(
+    ['user-message', 'correction', 'ai-reply'].map((testId) => page.getByTestId(testId).boundingBox()),
+  );
+  expect(correctionBox.y).toBeGreaterThan(messageBox.y);
+  expect(replyBox.y).toBeGreaterThan(correctionBox.y);
 
   await longPressWord(page, 'quieres');
   await pressButton(page, 'tomar');

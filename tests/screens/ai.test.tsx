@@ -22,6 +22,7 @@ async function openHub(options = {}) {
   const user = await launchSignedInApp({ profile: CONSENTED_PROFILE, ...options });
   const callFunction = jest.spyOn(user.device.backend, 'callFunction');
   await openTab('AI');
+  await screen.findByText(/Your conversations and questions will be here/);
   return { ...user, callFunction };
 }
 

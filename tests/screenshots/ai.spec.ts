@@ -133,6 +133,15 @@ test('right-to-left conversation at the fair-use limit', async ({ page }) => {
   await captureScreen(page, 'ai-fair-use-limit');
 });
 
+test('used-up free quota', async ({ page }) => {
+  await openHub(page, { prepare: ({ userId }) => setAiUsage(userId, 'free', 10) });
+  await expect(page.getByTestId('ai-quota')).toBeVisible();
+  await captureScreen(page, 'ai-hub-quota-used');
+  await pressButton(page, 'ai.quota.upgrade');
+  await expect(page.getByTestId('paywall-screen')).toBeVisible();
+  await captureScreen(page, 'paywall-ai-quota');
+});
+
 test('Japanese conversation and card generation', async ({ page }) => {
   await openHub(page, { profile: { ...CONSENTED_PROFILE, targetLang: 'ja' } });
   await startConversation(page);

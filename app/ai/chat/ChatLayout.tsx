@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DeleteRecordButton } from '@/app/ai/DeleteRecordButton';
 import type { AiInput } from '@/app/ai/input/useAiInput';
 import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import type { ChatState, ThreadSettings } from '@/stores/ai/chatStore';
 
@@ -53,7 +55,7 @@ export function ChatLayout({
           />
         )
       }
-      header={header}
+      header={header && <View style={styles.header}>{header}</View>}
       footer={<ChatFooter input={input} settings={settings} />}
       isScrollable={isEmpty}
       isPadded={isEmpty}
@@ -72,3 +74,7 @@ export function ChatLayout({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

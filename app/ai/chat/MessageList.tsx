@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { HistoryStatus } from '@/app/ai/HistoryStatus';
@@ -54,12 +54,13 @@ export const MessageList = memo(function MessageList({
       );
     }
     return (
-      <>
+      // One view, because an inverted list also reverses the children of a row.
+      <View>
         <UserBubble text={message.text} lang={lang} />
         {message.correction && (
           <CorrectionNote correction={message.correction} lang={lang} nativeLang={nativeLang} />
         )}
-      </>
+      </View>
     );
   }
 

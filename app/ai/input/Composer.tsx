@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppTextInput, type AppTextInputProps } from '@/components/ui/AppTextInput';
 import { FieldFrame, useFieldStyles } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE, TYPE_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { MAX_MESSAGE_LENGTH } from '@/domain/ai/limits';
 
@@ -34,6 +35,8 @@ export function Composer({
   const { t } = useI18n();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.regular);
+  const singleLineHeight = TYPE_SCALE.body.lineHeight * fontScale + 2 * SPACING.sm;
   const length = [...input.draft.trim()].length;
   const error =
     length > MAX_MESSAGE_LENGTH ? t('ai.composer.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined;
@@ -54,7 +57,6 @@ export function Composer({
             testID="ai-input"
             accessibilityLabel={label}
             multiline
-            numberOfLines={input.draft === '' ? 1 : undefined}
             value={input.draft}
             onChangeText={input.setDraft}
             onFocus={(event) => {
@@ -62,7 +64,7 @@ export function Composer({
               onFocus?.(event);
             }}
             onBlur={() => setIsFocused(false)}
-            style={styles.input}
+            style={[styles.input, input.draft === '' && { height: singleLineHeight }]}
           />
           {onMicrophonePress && (
             <IconButton

@@ -5,7 +5,7 @@ import { type AiRequest, useAiRequest } from '@/app/ai/useAiRequest';
 import { useDiscardGuard } from '@/app/ai/useDiscardGuard';
 import type { RecordedAudio, TextOrAudio } from '@/domain/ai/contracts';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { AiOutcome } from '@/stores/ai/aiRequestStore';
+import type { AiOutcome, AiRequestFailure } from '@/stores/ai/aiRequestStore';
 
 import { type Recording, useRecording } from './useRecording';
 
@@ -36,9 +36,10 @@ export function useAiInput<Answer extends { readonly status: 'ok' }>(
   const [unansweredAudio, setUnansweredAudio] = useState<RecordedAudio | null>(null);
   useDiscardGuard(draft.trim() !== '');
 
-  function restoreInput(input: TextOrAudio): void {
+  function restoreInput(input: TextOrAudio, failure: AiRequestFailure): void {
+    const isSilent = failure.status === 'refused' && failure.reason === 'no_speech';
     if ('text' in input) setDraft((laterText) => `${input.text} ${laterText}`.trimEnd());
-    else setUnansweredAudio(input);
+    else if (!isSilent) setUnansweredAudio(input);
   }
 
   async function submitInput(input: TextOrAudio): Promise<void> {
@@ -46,7 +47,7 @@ export function useAiInput<Answer extends { readonly status: 'ok' }>(
       setUnansweredAudio(null);
       if ('text' in input) setDraft((text) => (text.trim() === input.text ? '' : text));
       const outcome = await sendInput(input);
-      if (outcome.status !== 'ok') restoreInput(input);
+      if (outcome.status !== 'ok') restoreInput(input, outcome);
       return outcome;
     });
     if (answer && navigation.isFocused()) onAnswered(answer, !('text' in input));

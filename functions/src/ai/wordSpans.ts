@@ -1,11 +1,10 @@
 import type { GlossedSpan } from '@/domain/ai/chat';
-import { getPrimaryLanguage } from '@/domain/languages';
+import { getPrimaryLanguage, isUnspacedLanguage } from '@/domain/languages';
 
 import type { Gloss } from './prompts/conversationPrompt';
 
 type Span = Pick<GlossedSpan, 'start' | 'end'>;
 
-const UNSPACED_LANGUAGES: readonly string[] = ['ja', 'km', 'th', 'zh'];
 const WORD_CHARACTER = String.raw`[\p{L}\p{M}\p{N}]`;
 const OUTER_PUNCTUATION_PATTERN = /^[^\p{L}\p{M}\p{N}]+|[^\p{L}\p{M}\p{N}]+$/gu;
 
@@ -13,7 +12,7 @@ const OUTER_PUNCTUATION_PATTERN = /^[^\p{L}\p{M}\p{N}]+|[^\p{L}\p{M}\p{N}]+$/gu;
 export function findTermSpans(text: string, term: string, lang: string): Span[] {
   const escapedTerm = term.replace(OUTER_PUNCTUATION_PATTERN, '').replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
   if (escapedTerm === '') return [];
-  const pattern = UNSPACED_LANGUAGES.includes(getPrimaryLanguage(lang))
+  const pattern = isUnspacedLanguage(lang)
     ? String.raw`${escapedTerm}(?!\p{M})`
     : `(?<!${WORD_CHARACTER})${escapedTerm}(?!${WORD_CHARACTER})`;
   return Array.from(text.matchAll(new RegExp(pattern, 'giu')), (match) => ({
