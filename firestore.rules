@@ -156,9 +156,12 @@ service cloud.firestore {
         allow create, update: if isOwner(userId) && isDailyStats(request.resource.data, statsId);
       }
 
+      // Not compared with the stored revision: the loser of a race must get a conflict, which the SDK retries, and
+      // not a denial, after which the device drops its change as invalid.
       match /syncState/head {
-        allow create: if isOwner(userId) && request.resource.data == { 'revision': 1 };
-        allow update: if isOwner(userId) && request.resource.data == { 'revision': resource.data.revision + 1 };
+        allow create, update: if isOwner(userId)
+          && hasExactKeys(request.resource.data, ['revision'])
+          && isCount(request.resource.data.revision);
       }
     }
 

@@ -76,6 +76,24 @@ test('a delayed profile write does not overwrite a later one', async () => {
   expect((await server.firestore.doc(`users/${userId}`).get()).get('dailyGoal')).toBe(30);
 });
 
+test('concurrent and repeated direct writes are all accepted', async () => {
+  const { device, userId } = await openFirstDevice();
+  const writeStats = (deviceId) =>
+    device.syncBackend.writeDirectChange(userId, {
+      type: 'updateDailyStats',
+      stats: { date: '2026-03-02', deviceId, courses: [] },
+    });
+
+  // The first round races to create the sync head, and the second to update it.
+  for (const deviceIds of [
+    ['a', 'a', 'b'],
+    ['a', 'c', 'd'],
+  ]) {
+    expect(await Promise.all(deviceIds.map(writeStats))).toEqual(['accepted', 'accepted', 'accepted']);
+  }
+  expect(await readCollection(`users/${userId}/syncState`)).toEqual([{ id: 'head', revision: 4 }]);
+});
+
 test('a change that the rules find invalid is rejected instead of blocking the queue', async () => {
   const { device, userId } = await openFirstDevice();
   const change = {

@@ -29,7 +29,7 @@ test.each([
   { path: '', expected: ['get', 'update'], data: { dailyGoal: 20 }, storedData: { dailyGoal: 10 } },
   { path: `/${ENROLLMENT_PATH}`, expected: READ_AND_WRITE, data: addCommitTime(ENROLLMENT) },
   { path: `/${DAILY_STATS_PATH}`, expected: READ_AND_WRITE, data: addCommitTime(DAILY_STATS) },
-  { path: '/syncState/head', expected: READ_AND_WRITE, data: { revision: 1 }, storedData: { revision: 0 } },
+  { path: '/syncState/head', expected: READ_AND_WRITE, data: { revision: 1 } },
   { path: '/courses/id', expected: READ },
   { path: '/cards/id', expected: READ },
   { path: '/reviewItems/id', expected: READ },

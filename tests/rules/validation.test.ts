@@ -99,11 +99,9 @@ test.each([{ role: 'admin' }, { date: '2026-03-03' }, { courses: 'all' }, { comm
   },
 );
 
-test.each([{ revision: 4 }, { revision: 7 }, { revision: 6, role: 'admin' }])(
-  'the sync head at revision 5 refuses %j',
+test.each([{ revision: -1 }, { revision: '1' }, { revision: 1, role: 'admin' }])(
+  'a sync head of %j is refused',
   async (data) => {
-    await server.firestore.doc(`users/${userId}/syncState/head`).set({ revision: 5 });
-
     expect(await isAllowed(setDoc(doc(owner, `users/${userId}/syncState/head`), data))).toBe(false);
   },
 );
