@@ -7,7 +7,9 @@ const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
   long: { year: 'numeric', month: 'long', day: 'numeric' },
-  month: { month: 'short' },
+  monthAndYear: { year: 'numeric', month: 'long' },
+  shortMonthAndYear: { year: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const DAYS_PER_MONTH = 30.44;
@@ -25,6 +27,7 @@ export type Formatters = {
   /** `day` is a weekday index (0 is Sunday) or a `YYYY-MM-DD` local date. */
   formatWeekday: (day: number | string, width?: 'narrow' | 'short' | 'long') => string;
   formatByteSize: (sizeBytes: number) => string;
+  formatMinutes: (minuteCount: number) => string;
   formatInterval: (intervalDays: number) => string;
   /** Returns `languageTag` itself for a language that is not in STUDY_LANGUAGES. */
   getLanguageName: (languageTag: string) => string;
@@ -74,6 +77,11 @@ export function createFormatters(locale: UiLanguage, t: Translate): Formatters {
       if (megabytes < 1000) return t('common.byteSize.megabytes', { size: megabytes });
       return t('common.byteSize.gigabytes', { size: roundToTenths(sizeBytes / 1e9) });
     },
+    formatMinutes: (minuteCount) =>
+      t(minuteCount < 60 ? 'statistics.minutes' : 'statistics.hoursAndMinutes', {
+        hours: Math.floor(minuteCount / 60),
+        minutes: minuteCount % 60,
+      }),
     formatInterval: (intervalDays) => {
       if (intervalDays <= MAX_INTERVAL_SHOWN_IN_DAYS)
         return t('common.interval.days', { count: intervalDays });

@@ -23,9 +23,11 @@ import { SelectButton } from './SelectButton';
 import { useCardSearch } from './useCardSearch';
 import { useCardSelection } from './useCardSelection';
 
-export function CardBrowser({ course }: { course: UserCourse }): ReactElement {
+type CardBrowserProps = { course: UserCourse; initialQuery?: string };
+
+export function CardBrowser({ course, initialQuery = '' }: CardBrowserProps): ReactElement {
   const { t } = useI18n();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState<CardFilter>('all');
   const [openedEntry, setOpenedEntry] = useState<CardWithReviewItem | null>(null);
   const deferredQuery = useDeferredValue(query);

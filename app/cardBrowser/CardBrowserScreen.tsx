@@ -12,12 +12,12 @@ import { CardBrowser } from './CardBrowser';
 
 export function CardBrowserScreen({ route, navigation }: ScreenProps<'CardBrowser'>): ReactElement {
   const { t } = useI18n();
-  const { courseId } = route.params;
+  const { courseId, initialQuery } = route.params;
   const course = useUserCourse(courseId);
   const { isLocked } = useCourseCounts(courseId);
 
   if (!course) return <MissingCourseScreen />;
-  if (!isLocked) return <CardBrowser key={courseId} course={course} />;
+  if (!isLocked) return <CardBrowser key={courseId} course={course} initialQuery={initialQuery} />;
   return (
     <Screen title={course.title}>
       <EmptyState

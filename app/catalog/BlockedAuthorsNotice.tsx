@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useI18n } from '@/contexts/I18nContext';
-
-import { useBlockedAuthors } from './useBlockedAuthors';
+import { useBlockedAuthors } from '@/hooks/useBlockedAuthors';
 
 export function BlockedAuthorsNotice(): ReactElement | null {
   const { t } = useI18n();

@@ -6,11 +6,10 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CourseMetadata } from '@/domain/course';
+import { useBlockedAuthors } from '@/hooks/useBlockedAuthors';
 import { useIsCourseLocked } from '@/hooks/useIsCourseLocked';
 import { useLeaveCourse } from '@/hooks/useLeaveCourse';
 import { useUserData } from '@/hooks/useUserData';
-
-import { useBlockedAuthors } from './useBlockedAuthors';
 
 type CourseMenuProps = { course: CourseMetadata; isEnrolled: boolean };
 type MenuAction = ComponentProps<typeof ActionSheet>['actions'][number];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AccessNotice } from '@/components/AccessNotice';
+import { BacklogOffer } from '@/components/BacklogOffer';
 import { RecommendedCourse } from '@/components/RecommendedCourse';
 import { StreakCard } from '@/components/StreakCard';
 import { SyncStatusRow } from '@/components/SyncStatusRow';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactElement {
           <Entrance>
             <ReviewCard />
           </Entrance>
+          <BacklogOffer />
           <Entrance index={1}>
             <StreakCard />
           </Entrance>

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { DailyGoalPicker } from '@/components/DailyGoalPicker';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { LevelPicker } from '@/components/LevelPicker';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 
-import { DailyGoalPicker } from './DailyGoalPicker';
+import { IntroAccessBanner } from './IntroAccessBanner';
 import type { OnboardingAnswers, OnboardingStep } from './useOnboarding';
 
 const POPULAR_TARGET_LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'ja'];
@@ -52,7 +53,10 @@ export function OnboardingQuestion({ step, answers, onChange }: OnboardingQuesti
       {step === 'level' ? (
         <LevelPicker value={answers.level} onChange={(level) => onChange({ level })} />
       ) : (
-        <DailyGoalPicker value={answers.dailyGoal} onChange={(dailyGoal) => onChange({ dailyGoal })} />
+        <>
+          <DailyGoalPicker value={answers.dailyGoal} onChange={(dailyGoal) => onChange({ dailyGoal })} />
+          <IntroAccessBanner />
+        </>
       )}
     </ScrollView>
   );

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Stepper } from '@/components/ui/Stepper';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { DEFAULT_DAILY_GOAL, MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/domain/user';
-import { useProfile } from '@/hooks/useProfile';
-import { useUserData } from '@/hooks/useUserData';
 
 const GOAL_PRESETS = [
   { name: 'light', dailyGoal: MIN_DAILY_GOAL, icon: 'leaf', tone: 'success' },
@@ -20,9 +17,7 @@ const GOAL_PRESETS = [
 type DailyGoalPickerProps = { value: number; onChange: (dailyGoal: number) => void };
 
 export function DailyGoalPicker({ value, onChange }: DailyGoalPickerProps): ReactElement {
-  const { t, formatDate } = useI18n();
-  const { introEndsAt } = useProfile();
-  const isIntroActive = useUserData((state) => state.now < introEndsAt);
+  const { t } = useI18n();
 
   return (
     <>
@@ -49,12 +44,6 @@ export function DailyGoalPicker({ value, onChange }: DailyGoalPickerProps): Reac
           onChange={onChange}
         />
       </Card>
-      {isIntroActive && (
-        <Banner
-          icon="gift"
-          message={t('onboarding.dailyGoal.introAccess', { date: formatDate(introEndsAt, 'short') })}
-        />
-      )}
     </>
   );
 }

@@ -1,0 +1,3 @@
+import type { TimeOfDay } from '@/domain/timeOfDay';
+
+export type TimeFieldProps = { label: string; value: TimeOfDay; onChange: (time: TimeOfDay) => void };

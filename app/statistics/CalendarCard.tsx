@@ -1,0 +1,57 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/constants/layout';
+import { useI18n } from '@/contexts/I18nContext';
+import { loadCalendarWeeks, type StatisticsScope } from '@/data/statisticsQueries';
+import type { UserDatabase } from '@/data/userDatabase';
+import { getMonthStart } from '@/domain/statistics/calendar';
+import { useWeekdayOrder } from '@/hooks/useWeekdayOrder';
+
+import { HeatMap } from './HeatMap';
+import { QueryResult } from './QueryResult';
+import { useFirstActiveDate } from './useFirstActiveDate';
+
+export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement {
+  const { t, formatDate } = useI18n();
+  const [firstWeekdayIndex] = useWeekdayOrder();
+  const firstActiveDate = useFirstActiveDate(today);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthStart = getMonthStart(today, monthOffset);
+  const query = useCallback(
+    (database: UserDatabase) => loadCalendarWeeks(database, { monthStart, firstWeekdayIndex, courseId }),
+    [monthStart, firstWeekdayIndex, courseId],
+  );
+
+  return (
+    <Card testID="calendar-card" style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-back"
+          accessibilityLabel={t('statistics.calendar.previous')}
+          isDisabled={monthStart <= firstActiveDate}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <AppText accessibilityRole="header" variant="subheading" align="center" style={styles.month}>
+          {formatDate(monthStart, 'monthAndYear')}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          accessibilityLabel={t('statistics.calendar.next')}
+          isDisabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </View>
+      <QueryResult query={query}>{(weeks) => <HeatMap weeks={weeks} today={today} />}</QueryResult>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1 },
+});
