@@ -11,12 +11,14 @@ import type { FileStorage } from './fileStorage';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LayoutDirection } from './layoutDirection';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Passkeys } from './passkeys';
 import type { Recorder } from './recorder';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
 import type { SyncBackend } from './syncBackend';
 import type { TextToSpeech } from './textToSpeech';
+import type { TimeDialog } from './timeDialog';
 import type { UserDocuments } from './userDocuments';
 
 export interface DeviceServices {
@@ -26,6 +28,8 @@ export interface DeviceServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
+  readonly timeDialog: TimeDialog;
+  readonly notifications: Notifications;
   readonly passkeys: Passkeys;
   readonly recorder: Recorder;
   readonly audioPlayer: AudioPlayer;

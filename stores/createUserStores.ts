@@ -5,12 +5,14 @@ import { createBillingStore, type BillingStore } from './billing/billingStore';
 import { createDownloadsStore, type DownloadsStore } from './downloadsStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
+import { createRemindersStore, type RemindersStore } from './remindersStore';
 import { createUserDataStore, type UserDataStore } from './userDataStore';
 import type { UserStoreDependencies } from './userStoreDependencies';
 
 export interface UserStores {
   readonly database: UserDatabase;
   readonly userDataStore: UserDataStore;
+  readonly remindersStore: RemindersStore;
   readonly aiStores: AiStores;
   readonly billingStore: BillingStore;
   readonly downloadsStore: DownloadsStore;
@@ -25,6 +27,7 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   return {
     database,
     userDataStore,
+    remindersStore: createRemindersStore(dependencies),
     aiStores: createAiStores(dependencies),
     billingStore: createBillingStore(dependencies),
     downloadsStore: createDownloadsStore(dependencies),

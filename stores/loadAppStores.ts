@@ -4,6 +4,7 @@ import { type AccountDeletionStore, createAccountDeletionStore } from './account
 import { type AuthStore, loadAuthStore } from './authStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { loadPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { clearRemindersWhileSignedOut } from './remindersStore';
 import { createUserSessionStore, type UserSessionStore } from './userSessionStore';
 
 /** The stores that exist whether or not a user is signed in. */
@@ -33,5 +34,6 @@ export async function loadAppStores(
     { services, authStore, networkStore, userSessionStore },
     disposeSignal,
   );
+  clearRemindersWhileSignedOut(services.notifications, authStore);
   return { accountDeletionStore, authStore, networkStore, preferencesStore, userSessionStore };
 }

@@ -5,6 +5,7 @@ import { ConversationScreen } from '@/app/ai/conversation/ConversationScreen';
 import { ConversationSetupScreen } from '@/app/ai/conversation/ConversationSetupScreen';
 import { GenerateCardsScreen } from '@/app/ai/generateCards/GenerateCardsScreen';
 import { TranslatorScreen } from '@/app/ai/translator/TranslatorScreen';
+import { BacklogPlanScreen } from '@/app/backlogPlan/BacklogPlanScreen';
 import { CardBrowserScreen } from '@/app/cardBrowser/CardBrowserScreen';
 import { CourseDetailScreen } from '@/app/catalog/CourseDetailScreen';
 import { CourseEditorScreen } from '@/app/courseEditor/CourseEditorScreen';
@@ -16,6 +17,11 @@ import { PasskeysScreen } from '@/app/passkeys/PasskeysScreen';
 import { AccessCodeScreen } from '@/app/paywall/AccessCodeScreen';
 import { LegalDocumentScreen } from '@/app/paywall/LegalDocumentScreen';
 import { PaywallScreen } from '@/app/paywall/PaywallScreen';
+import { RemindersScreen } from '@/app/reminders/RemindersScreen';
+import { CreditsScreen } from '@/app/settings/CreditsScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { StorageScreen } from '@/app/settings/StorageScreen';
+import { StatisticsScreen } from '@/app/statistics/StatisticsScreen';
 import { StudyScreen } from '@/app/study/StudyScreen';
 import { useUserData } from '@/hooks/useUserData';
 
@@ -49,6 +55,12 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="GenerateCards" component={GenerateCardsScreen} />
           <Stack.Screen name="Passkeys" component={PasskeysScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
+          <Stack.Screen name="Statistics" component={StatisticsScreen} />
+          <Stack.Screen name="BacklogPlan" component={BacklogPlanScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import { AiHubScreen } from '@/app/ai/hub/AiHubScreen';
 import { CatalogScreen } from '@/app/catalog/CatalogScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { MyCoursesScreen } from '@/app/myCourses/MyCoursesScreen';
+import { useReminderEffects } from '@/app/reminders/useReminderEffects';
 import { TabBar } from '@/components/TabBar';
 import { Icon } from '@/components/ui/Icon';
 import { useI18n } from '@/contexts/I18nContext';
@@ -30,6 +31,7 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const { t } = useI18n();
   const dueCount = useUserData((state) => state.overview.total.dueCount);
+  useReminderEffects();
 
   return (
     <Tab.Navigator

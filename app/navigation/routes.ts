@@ -30,7 +30,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Study: { courseId?: string; includeDueLaterToday?: boolean } | undefined;
   CourseEditor: { courseId?: string } | undefined;
-  CardBrowser: { courseId: string };
+  CardBrowser: { courseId: string; initialQuery?: string };
   Import: { courseId?: string } | undefined;
   CourseDetail: { courseId: string };
   Paywall: { trigger: PaywallTrigger; courseId?: string; initialPlan?: 'course' };

@@ -13,6 +13,8 @@ import { browserNetwork } from './browserNetwork';
 import { browserRecorder } from './browserRecorder';
 import { browserSharing } from './browserSharing';
 import { browserSqlite } from './browserSqlite';
+import { browserTimeDialog } from './browserTimeDialog';
+import { createBrowserNotifications } from './createBrowserNotifications';
 
 declare global {
   interface Window {
@@ -34,6 +36,8 @@ export function createBrowserServices(): DeviceServices & RemoteServices {
     fileStorage: browserFileStorage,
     layoutDirection: createBrowserLayoutDirection(),
     network: browserNetwork,
+    timeDialog: browserTimeDialog,
+    notifications: createBrowserNotifications(),
     recorder: browserRecorder,
     documentPicker: browserDocumentPicker,
     sharing: browserSharing,

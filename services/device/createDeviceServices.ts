@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '@/services/services';
 
+import { androidTimeDialog } from './androidTimeDialog';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { devicePasskeys } from './devicePasskeys';
 import { deviceSharing } from './deviceSharing';
 import { deviceSqlite } from './deviceSqlite';
 import { expoAudioPlayer } from './expoAudioPlayer';
 import { expoFileStorage } from './expoFileStorage';
+import { expoNotifications } from './expoNotifications';
 import { expoRecorder } from './expoRecorder';
 import { expoTextToSpeech } from './expoTextToSpeech';
 import { nativeLayoutDirection } from './nativeLayoutDirection';
@@ -23,6 +25,8 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
+    timeDialog: androidTimeDialog,
+    notifications: expoNotifications,
     passkeys: devicePasskeys,
     recorder: expoRecorder,
     audioPlayer: expoAudioPlayer,

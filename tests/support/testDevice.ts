@@ -14,9 +14,11 @@ import { FakeFileStorage } from '@/dev/fakes/FakeFileStorage';
 import { FakeKeyValueStorage } from '@/dev/fakes/FakeKeyValueStorage';
 import { FakeLayoutDirection } from '@/dev/fakes/FakeLayoutDirection';
 import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
+import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
 import { FakePasskeys } from '@/dev/fakes/FakePasskeys';
 import { FakeRecorder } from '@/dev/fakes/FakeRecorder';
 import { FakeSharing } from '@/dev/fakes/FakeSharing';
+import { FakeTimeDialog } from '@/dev/fakes/FakeTimeDialog';
 import { nodeSqlite } from '@/dev/fakes/nodeSqlite';
 import { readEmulatorPorts } from '@/dev/launcher/emulatorEnvironment';
 import { createRemoteServices } from '@/services/firebase/createRemoteServices';
@@ -41,6 +43,8 @@ export function createTestDevice({ time = Date.now(), timeZone = 'UTC', platform
     keyValueStorage: new FakeKeyValueStorage(),
     layoutDirection: new FakeLayoutDirection(),
     network: new FakeNetwork(),
+    timeDialog: new FakeTimeDialog(),
+    notifications: new FakeNotifications(),
     passkeys: new FakePasskeys(),
     recorder: new FakeRecorder(),
     audioPlayer: new FakeAudioPlayer(),
