@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CourseManifest, CourseSource } from '@/domain/catalog/courseSource';
+import { isUnspacedLanguage } from '@/domain/languages';
 
 import type { LanguagePair } from './languagePairs';
 import { readSourceTable, requiredCellSchema } from './sourceTable';
@@ -19,8 +20,6 @@ interface DescriptionOptions {
   /** Credits besides that of the text. */
   readonly creditKeys?: readonly string[];
 }
-
-const LANGUAGES_WITHOUT_SPACES = ['ja', 'zh'];
 
 const templateSchema = z.object({ key: requiredCellSchema, text: requiredCellSchema });
 
@@ -52,7 +51,7 @@ export function describeCourse(
   return {
     key: [templateName, variant, langFrom, langTo].filter(Boolean).join('.'),
     title: formatText(`${templateName}.title`),
-    description: descriptionKeys.map(formatText).join(LANGUAGES_WITHOUT_SPACES.includes(langFrom) ? '' : ' '),
+    description: descriptionKeys.map(formatText).join(isUnspacedLanguage(langFrom) ? '' : ' '),
     credits: ['credits.text', ...creditKeys].map(formatText),
     langFrom,
     langTo,

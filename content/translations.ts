@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { CardSource } from '@/domain/catalog/courseSource';
+import { removeHints, removeNotation } from '@/domain/catalog/spokenText';
 
 import type { LanguagePair } from './languagePairs';
 import { optionalCellSchema, readSourceTable, requiredCellSchema } from './sourceTable';
-import { removeHints } from './spokenText';
 
 /** The table of each directory that holds the English text and, except for examples, defines the rows. */
 const ENGLISH_TABLE_NAMES = {
@@ -24,7 +24,7 @@ const translationSchema = z.object({
   reading: optionalCellSchema,
 });
 
-type Translation = z.output<typeof translationSchema>;
+export type Translation = z.output<typeof translationSchema>;
 
 const cachedTables = new Map<string, ReadonlyMap<string, Translation>>();
 
@@ -42,9 +42,16 @@ export function getTranslation(directoryName: TranslatedDirectory, lang: string,
 }
 
 /** Gives "dom (m)", or "zamek (budowla; m)" if the text ends in a hint. */
-function appendGender({ text, gender }: Translation): string {
+export function appendGender({ text, gender }: Translation): string {
   if (!gender) return text;
-  return text.endsWith(')') ? `${text.slice(0, -1)}; ${gender})` : `${text} (${gender})`;
+  const label = gender.replace('mf', 'm/f');
+  return text.endsWith(')') ? `${text.slice(0, -1)}; ${label})` : `${text} (${label})`;
+}
+
+/** A kanji without context has several readings, so a Japanese word is synthesized from its kana. */
+function getJapaneseWordSpeech({ reading }: Translation): string {
+  // A lone は is read as the particle "wa".
+  return reading === 'は' ? 'ハ' : reading;
 }
 
 export function createTranslationCard(
@@ -53,14 +60,12 @@ export function createTranslationCard(
   id: string,
 ): CardSource {
   const target = getTranslation(directoryName, langTo, id);
-  const front = appendGender(target);
-  // A kanji has several readings, so Japanese is synthesized from kana.
-  const spokenText = langTo === 'ja' ? target.reading : target.text;
+  const isJapaneseWord = langTo === 'ja' && directoryName === 'lexicon';
   return {
     key: id,
-    front,
-    back: langFrom === langTo ? front : getTranslation(directoryName, langFrom, id).text,
+    front: appendGender(target),
+    back: getTranslation(directoryName, langFrom, id).text,
     phoneticReading: target.reading === removeHints(target.text) ? '' : target.reading,
-    speech: { text: removeHints(spokenText) },
+    speech: { text: removeNotation(isJapaneseWord ? getJapaneseWordSpeech(target) : target.text) },
   };
 }

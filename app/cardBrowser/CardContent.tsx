@@ -7,6 +7,7 @@ import { Card as CardFrame } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SPACING } from '@/constants/layout';
 import type { Card } from '@/domain/card';
+import { getSpokenFront } from '@/domain/catalog/spokenText';
 import type { UserCourse } from '@/domain/course';
 import { useCardMedia } from '@/hooks/useCardMedia';
 
@@ -27,7 +28,7 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
             </AppText>
           )}
         </View>
-        <SpeakerButton text={card.front} lang={langTo} uri={media?.audioUri} />
+        <SpeakerButton text={getSpokenFront(card, course)} lang={langTo} uri={media?.audioUri} />
       </View>
       {card.back !== card.front && (
         <>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type CourseText, describeCourse } from '@/content/courseText';
+import { moveCueToOwnLine } from '@/content/cues';
 import { readSourceTable, requiredCellSchema } from '@/content/sourceTable';
 import type { Level } from '@/domain/level';
 
@@ -22,6 +23,11 @@ const taskSchema = z.object({
   note: requiredCellSchema,
 });
 
+/** Starts a line for the sentence to complete or judge, and another for the cue. */
+function formatPrompt(prompt: string): string {
+  return moveCueToOwnLine(prompt).replace(/ (?=→|Statement:|Summary:)/, '\n');
+}
+
 function buildExamCourse(examName: string, level: Level): CourseText {
   const description = describeCourse(
     'exam',
@@ -37,7 +43,7 @@ function buildExamCourse(examName: string, level: Level): CourseText {
     manifest: { ...description, series: 'grammar', level, premium: true, productId: description.key },
     cards: readSourceTable(`exams/${examName}`, taskSchema).map(({ id, task, prompt, answer, note }) => ({
       key: id,
-      front: `${task}\n\n${prompt}`,
+      front: `${task}\n\n${formatPrompt(prompt)}`,
       back: answer,
       note,
       // These tasks are written ones, and their cues and options do not read aloud well.

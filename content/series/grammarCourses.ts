@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { type CourseText, describeCourse } from '@/content/courseText';
+import { moveCueToOwnLine } from '@/content/cues';
 import { MAJOR_LANGUAGES } from '@/content/languagePairs';
 import { readSourceTable, requiredCellSchema } from '@/content/sourceTable';
-import { fillGap } from '@/content/spokenText';
 import type { CardSource } from '@/domain/catalog/courseSource';
+import { removeHints, removeNotation } from '@/domain/catalog/spokenText';
 import { type Level, levelSchema } from '@/domain/level';
 
 const ENGLISH_LEVELS: readonly Level[] = ['A1', 'A2', 'B1', 'B2'];
@@ -18,14 +19,14 @@ const exerciseSchema = z.object({
 });
 
 function createExerciseCard({ id, sentence, answer, rule }: z.output<typeof exerciseSchema>): CardSource {
-  const solution = fillGap(sentence, answer);
+  const solution = removeHints(sentence).replace('___', () => answer);
   return {
     key: id,
-    front: sentence,
+    front: moveCueToOwnLine(sentence),
     back: answer,
     example: solution,
     note: rule,
-    speech: { text: solution },
+    speech: { text: removeNotation(solution) },
   };
 }
 
@@ -49,7 +50,8 @@ function buildBasicCourse(lang: string): CourseText {
     manifest: {
       ...describeCourse('basicGrammar', { langFrom: lang, langTo: lang }),
       series: 'grammar',
-      level: 'A1',
+      // Half of the exercises are A2, and the rules are in the target language.
+      level: 'A2',
       premium: true,
     },
     cards: readSourceTable(`grammar/${lang}`, exerciseSchema).map(createExerciseCard),

@@ -1,9 +1,9 @@
 import { buildPublisherCourses } from '@/content/buildPublisherCourses';
 import { LEXICON_ENTRIES } from '@/content/lexicon';
-import { removeHints } from '@/content/spokenText';
 import { getCatalogCardId, getPublisherCourseId } from '@/domain/catalog/catalogIds';
 import { parseCourseSource } from '@/domain/catalog/courseSource';
 import { COURSE_SERIES } from '@/domain/catalog/series';
+import { removeHints } from '@/domain/catalog/spokenText';
 import { UI_LANGUAGES } from '@/domain/languages';
 
 const SCRIPT_PATTERNS = {
@@ -134,6 +134,29 @@ describe('every card', () => {
     expect(findCards((card) => pattern.test(removeHints(card.front)) && !card.phoneticReading)).toEqual([]);
   });
 
+  test('is spoken without hints, gaps and attachment marks', () => {
+    expect(findCards(({ speech }) => /[()（）_〜…→]|^-|-$/.test(speech?.text ?? ''))).toEqual([]);
+  });
+
+  test('with options has its answer among them', () => {
+    const lacksAnswer = ({ front, back }) =>
+      front
+        .match(/\n\((.+ \/ .+)\)$/)?.[1]
+        .split(' / ')
+        .includes(back) === false;
+
+    expect(findCards(lacksAnswer)).toEqual([]);
+  });
+
+  test('that states the length of its answer states it correctly', () => {
+    const hasWrongLength = ({ front, back }) => {
+      const match = front.match(/(\d+) (letters|words)\)$/);
+      return match && Number(match[1]) !== back.split(match[2] === 'words' ? ' ' : '').length;
+    };
+
+    expect(findCards(hasWrongLength)).toEqual([]);
+  });
+
   test('that is a sentence has been translated', () => {
     const isUntranslated = (card, { langFrom, langTo }) =>
       langFrom !== langTo && card.front === card.back && /[.?!]$/.test(card.front);
@@ -143,12 +166,13 @@ describe('every card', () => {
 });
 
 describe('every course', () => {
-  // Single words can be equal in two languages, such as "taxi".
-  test('between two languages has equal sides on under 8% of its cards', () => {
+  test('between two languages has equal sides on few of its cards', () => {
+    // Single words can be equal, such as "taxi". Portuguese and Spanish share many: "comer", "dormir", "azul".
+    const getMaxRatio = ({ langFrom, langTo }) => (langFrom === 'pt' && langTo === 'es' ? 0.15 : 0.08);
     const faultyCourses = courses.filter(
       ({ manifest, cards }) =>
         manifest.langFrom !== manifest.langTo &&
-        cards.filter((card) => card.front === card.back).length >= cards.length * 0.08,
+        cards.filter((card) => card.front === card.back).length >= cards.length * getMaxRatio(manifest),
     );
 
     expect(faultyCourses.map(({ manifest }) => manifest.key)).toEqual([]);
@@ -179,8 +203,32 @@ test('a noun without an article shows its gender, which is not spoken', () => {
   expect(findCard('beginner.en.pl', 'house')).toMatchObject({ front: 'dom (m)', speech: { text: 'dom' } });
 });
 
-test('Japanese is spoken from its reading', () => {
+test('a Japanese word is spoken from its reading', () => {
   expect(findCard('beginner.en.ja', 'cat')).toMatchObject({ front: '猫', speech: { text: 'ねこ' } });
+});
+
+test('a Japanese sentence is spoken from its text', () => {
+  const { cards } = courses.find(({ manifest }) => manifest.key === 'travel.en.ja');
+
+  expect(cards.map(({ speech }) => speech.text)).toContain('頭が痛いです。');
+});
+
+test('a picture card shows the gender but no hint', () => {
+  expect(findCard('picture.pl.pl', 'castle')).toMatchObject({ front: 'zamek (m)', back: 'zamek (m)' });
+});
+
+test("a children's card shows neither a hint nor a gender", () => {
+  expect(findCard('kids.en.de', 'chips')).toMatchObject({ front: 'die Pommes frites', back: 'chips' });
+});
+
+test("a children's card keeps the hint of a word that two cards share", () => {
+  expect(findCard('kids.pl.en', 'orange-colour').front).toBe('orange (colour)');
+});
+
+test('an exam card has its task, sentences and cue on separate lines', () => {
+  expect(findCard('exam.fce.en.en', 'transformation-020').front).toBe(
+    'Keep the meaning, using the key word\n\nWe have no petrol left.\n→ We have ___ petrol.\n(RUN, 3 words)',
+  );
 });
 
 test('a grammar card speaks the completed sentence', () => {

@@ -21,3 +21,18 @@ test.each([
   expect(getCardSound(studyCard, null, false)).toBeNull();
   expect(getCardSound(studyCard, null, true)).toMatchObject({ text: expectedText });
 });
+
+test.each([
+  ['zamek (budowla; m)', 'zamek'],
+  ['〜から', 'から'],
+  ['비록 -지만', '비록 지만'],
+  ['Lieblings-', 'Lieblings'],
+  ['T-shirt', 'T-shirt'],
+  ['I ___ a student.\n(be)', 'I … a student.'],
+])('the publisher card "%s" is spoken without its notation', (front, expectedText) => {
+  expect(getCardSound(createStudyCard(front, { ownerId: null }), null, true)?.text).toBe(expectedText);
+});
+
+test("a user's card is spoken with its parentheses", () => {
+  expect(getCardSound(createStudyCard('(to) run', { ownerId: 'user' }), null, true)?.text).toBe('(to) run');
+});

@@ -8,6 +8,7 @@ import { AnimatedView } from '@/components/ui/AnimatedView';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { getSpokenFront } from '@/domain/catalog/spokenText';
 import type { StudyCard } from '@/stores/study/studyState';
 
 import { getFrontSide } from './cardSides';
@@ -32,7 +33,7 @@ export function KidsCard({ studyCard, media }: { studyCard: StudyCard; media: St
     Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
     height * MAX_GRID_HEIGHT_RATIO,
   );
-  const sound = { text: card.front, lang: course.langTo, uri: media.audioUri };
+  const sound = { text: getSpokenFront(card, course), lang: course.langTo, uri: media.audioUri };
   const feedbackText =
     selectedChoiceId === card.id ? t('study.kids.correct') : t('study.kids.incorrect', { answer: card.back });
 

@@ -1,4 +1,5 @@
 import { hasGap } from '@/domain/catalog/media';
+import { getSpokenFront } from '@/domain/catalog/spokenText';
 import type { Sound } from '@/stores/playbackStore';
 import type { StudyCard } from '@/stores/study/studyState';
 
@@ -25,6 +26,5 @@ export function getCardSound(
 ): Sound | null {
   const { card, course } = studyCard;
   if (!isAnswerShown && (!isFrontThePrompt(studyCard) || hasGap(card.front))) return null;
-  // A device's voice would read out each underscore.
-  return { text: card.front.replace(/_{2,}/g, '…'), lang: course.langTo, uri: audioUri };
+  return { text: getSpokenFront(card, course), lang: course.langTo, uri: audioUri };
 }
