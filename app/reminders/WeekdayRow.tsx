@@ -25,6 +25,7 @@ export function WeekdayRow({ weekdayIndex, onEditTime }: WeekdayRowProps): React
         style={styles.weekday}
       />
       <Chip
+        testID="reminder-time"
         label={time}
         icon="time-outline"
         accessibilityLabel={t('reminders.timeOn', { weekday, time })}

@@ -10,6 +10,7 @@ import { useProfileUpdate } from '@/hooks/useProfileUpdate';
 import { DailyGoalRow } from './DailyGoalRow';
 import { LanguageRow } from './LanguageRow';
 import { LevelRow } from './LevelRow';
+import { RemindersRow } from './RemindersRow';
 
 export function LearningSection(): ReactElement {
   const { t } = useI18n();
@@ -33,11 +34,7 @@ export function LearningSection(): ReactElement {
       />
       <LevelRow value={profile.level} onChange={(level) => updateProfile({ level })} />
       <DailyGoalRow value={profile.dailyGoal} onChange={(dailyGoal) => updateProfile({ dailyGoal })} />
-      <ListRow
-        icon="notifications"
-        title={t('reminders.title')}
-        onPress={() => navigation.navigate('Reminders')}
-      />
+      <RemindersRow />
       <ListRow
         icon="stats-chart"
         title={t('statistics.title')}

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
+import { ReminderOffer } from '@/components/ReminderOffer';
 import { StreakCard } from '@/components/StreakCard';
 import { SyncStatusRow } from '@/components/SyncStatusRow';
 import { Banner } from '@/components/ui/Banner';
@@ -46,6 +47,7 @@ export function SummaryPage(): ReactElement {
     >
       {lockedCourseNotice && <Banner {...lockedCourseNotice} />}
       <SessionScore totals={totals} />
+      <ReminderOffer />
       <Entrance index={2}>
         <StreakCard />
       </Entrance>
