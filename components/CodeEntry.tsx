@@ -81,23 +81,25 @@ export function CodeEntry({ destination, onSubmit }: CodeEntryProps): ReactEleme
         onPress={() => submitCode(code)}
       />
       {resending.error && <Banner tone="danger" message={resending.error.text} />}
-      <Button
-        label={
-          remainingSeconds > 0
-            ? t('signIn.code.resendIn', { seconds: remainingSeconds })
-            : t('signIn.code.resend')
-        }
-        variant="ghost"
-        size="compact"
-        isLoading={resending.isRunning}
-        isDisabled={remainingSeconds > 0}
-        onPress={() => resending.runAction(resendCode)}
-      />
+      {remainingSeconds > 0 ? (
+        <AppText variant="caption" color="textMuted" align="center" style={styles.countdown}>
+          {t('signIn.code.resendIn', { seconds: remainingSeconds })}
+        </AppText>
+      ) : (
+        <Button
+          label={t('signIn.code.resend')}
+          variant="ghost"
+          size="compact"
+          isLoading={resending.isRunning}
+          onPress={() => resending.runAction(resendCode)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md, fontVariant: ['tabular-nums'] },
   input: {
     fontFamily: FONT_FAMILY.semiBold,
     fontSize: TYPE_SCALE.title.fontSize,

@@ -45,17 +45,15 @@ export function PasskeyManager({ initialPasskeys }: PasskeyManagerProps): ReactE
     <Screen
       title={t('passkeys.title')}
       footer={
-        <>
-          {error && <Banner tone="danger" message={error.text} />}
-          <Button
-            label={t('passkeys.add')}
-            icon="add"
-            isLoading={isRunning}
-            onPress={() => runAction(addPasskey)}
-          />
-        </>
+        <Button
+          label={t('passkeys.add')}
+          icon="add"
+          isLoading={isRunning}
+          onPress={() => runAction(addPasskey)}
+        />
       }
     >
+      {error && <Banner tone="danger" message={error.text} />}
       {passkeys.length === 0 ? (
         <EmptyState
           icon="finger-print"
