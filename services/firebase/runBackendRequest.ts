@@ -12,11 +12,17 @@ function toBackendError(error: FirebaseError): BackendError {
   return new BackendError(code, error.message, { cause: error });
 }
 
-/** The Auth SDK signs the user out if the refresh shows that the auth session was revoked or has expired. */
-function refreshIdToken({ auth }: FirebaseClient): void {
-  auth.currentUser
-    ?.getIdToken(true)
-    .catch((error: unknown) => console.warn('ID token refresh failed', error));
+/** Ends the auth session if refreshing its ID token shows that it was revoked or its account deleted. */
+async function verifyAuthSession({ auth }: FirebaseClient): Promise<void> {
+  const user = auth.currentUser;
+  try {
+    await user?.getIdToken(true);
+  } catch (error) {
+    // The Auth SDK signs out by itself only for a disabled user or an expired token.
+    const isTokenInvalid = error instanceof FirebaseError && error.code === 'auth/invalid-refresh-token';
+    if (isTokenInvalid && auth.currentUser === user) await auth.signOut();
+    else if (auth.currentUser) console.warn('ID token refresh failed', error);
+  }
 }
 
 /** Awaits a Firestore or callable request with a timeout, and converts its failure to a BackendError. */
@@ -34,7 +40,7 @@ export async function runBackendRequest<Result>(
   } catch (error) {
     if (!(error instanceof FirebaseError)) throw error;
     const backendError = toBackendError(error);
-    if (['unauthenticated', 'permission-denied'].includes(backendError.code)) refreshIdToken(client);
+    if (['unauthenticated', 'permission-denied'].includes(backendError.code)) void verifyAuthSession(client);
     throw backendError;
   }
 }
