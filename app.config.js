@@ -30,6 +30,8 @@ module.exports = {
     bundleIdentifier: 'app.wordtide',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Shows the system's menus, pickers and share sheet in the device's language.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     associatedDomains: process.env.WORDTIDE_PASSKEY_DOMAIN
       ? [`webcredentials:${process.env.WORDTIDE_PASSKEY_DOMAIN}`]
       : [],
@@ -38,6 +40,12 @@ module.exports = {
     package: 'app.wordtide',
     // A restored backup would clone the device id and a stale outbox. A new device restores from the server.
     allowBackup: false,
+    // Expo's template declares these. The app uses only its own directories and the system's pickers.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
       backgroundColor: ICON_BACKGROUND_COLOR,

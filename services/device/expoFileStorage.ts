@@ -6,6 +6,8 @@ import type { DirectoryEntry, FileStorage } from '@/services/fileStorage';
 // expo-file-system overwrites by deleting and then moving, so a kill between the two would lose the file.
 // New content therefore first moves, complete, to a name with this suffix, and readers finish the move.
 const PENDING_SUFFIX = '.pending';
+/** A write that fails with less free space than this is reported as ENOSPC, because iOS localizes its message. */
+const MIN_FREE_BYTES = 1_000_000;
 
 function resolveFile(path: string): File {
   const pendingFile = new File(Paths.document, path + PENDING_SUFFIX);
@@ -19,8 +21,9 @@ async function replaceFile(path: string, writeContent: (file: File) => unknown):
   try {
     await writeContent(temporaryFile);
   } catch (error) {
+    const isDiskFull = Paths.availableDiskSpace < MIN_FREE_BYTES;
     if (temporaryFile.exists) temporaryFile.delete();
-    throw error;
+    throw isDiskFull ? new Error(`ENOSPC: could not write path "${path}"`, { cause: error }) : error;
   }
   const pendingFile = new File(Paths.document, path + PENDING_SUFFIX);
   pendingFile.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -32,6 +35,16 @@ function toDirectoryEntry(item: File | Directory): DirectoryEntry {
   if (item instanceof Directory) return { name: item.name, isDirectory: true, sizeBytes: 0 };
   const name = item.name.endsWith(PENDING_SUFFIX) ? item.name.slice(0, -PENDING_SUFFIX.length) : item.name;
   return { name, isDirectory: false, sizeBytes: item.size };
+}
+
+function listEntries(directory: Directory): DirectoryEntry[] {
+  const entriesByName = new Map<string, DirectoryEntry>();
+  for (const item of directory.list()) {
+    const entry = toDirectoryEntry(item);
+    // A pending file supersedes the file that it was about to replace.
+    if (!entriesByName.has(entry.name) || item.name !== entry.name) entriesByName.set(entry.name, entry);
+  }
+  return [...entriesByName.values()];
 }
 
 export const expoFileStorage: FileStorage = {
@@ -51,7 +64,7 @@ export const expoFileStorage: FileStorage = {
 
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map(toDirectoryEntry) : [];
+    return directory.exists ? listEntries(directory) : [];
   },
 
   async deleteFile(path) {

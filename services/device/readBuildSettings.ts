@@ -15,7 +15,7 @@ const buildSettingsSchema = z.object({
   WORDTIDE_HIDE_ACCESS_CODES_ON: z.enum(['none', 'ios', 'android', 'all']).default('none'),
 });
 
-/** Reads the settings that app.config.ts copied from the build's environment. */
+/** Reads the settings that app.config.js copied from the build's environment. */
 export function readBuildSettings(): { firebaseOptions: FirebaseOptions; settings: AppSettings } {
   const { extra, version } = Constants.expoConfig ?? {};
   const values = parseSettings(buildSettingsSchema, { ...extra, appVersion: version });
