@@ -56,7 +56,7 @@ export function DownloadStatus(props: DownloadStatusProps): ReactElement {
     <View accessible style={[styles.status, { flexBasis }]}>
       <Icon {...STATUS_ICONS[statusName]} size={24} />
       <View style={styles.labels}>
-        <AppText variant="captionStrong" aria-live="polite">
+        <AppText variant="captionStrong" accessibilityLiveRegion="polite">
           {t(`downloads.states.${statusName}`)}
         </AppText>
         <AppText variant="caption" color="textMuted">

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,6 +10,8 @@ import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 
 const MAX_BADGE_COUNT = 9;
+/** VoiceOver ignores "tablist", and Android throws on "tabbar". */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** Reads `title`, `tabBarIcon` and `tabBarBadge` (the due card count) from each screen's options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -64,7 +66,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View style={styles.container}>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        <View accessibilityRole="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.tabs}>
           {tabs}
         </View>
       </View>

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -8,7 +9,11 @@ export type HapticKind = 'selection' | 'light' | 'medium' | 'success' | 'warning
 type HapticsValue = { playHaptic: (kind: HapticKind) => void };
 
 const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
-  selection: () => Haptics.selectionAsync(),
+  // On Android, selectionAsync runs the vibrator for 50 ms, whatever the system's touch feedback setting.
+  selection: () =>
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.selectionAsync(),
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),

@@ -62,7 +62,7 @@ export function ReorderToolbar({ index, cardCount, onMove, onDone }: ReorderTool
     <>
       <View style={styles.row}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={isTypedTextInvalid ? 'danger' : 'textMuted'}
           style={styles.fill}

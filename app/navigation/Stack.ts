@@ -7,8 +7,12 @@ import type { RootStackParamList } from './routes';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Each screen draws its own header. */
-export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  // Each screen draws its own header.
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which cancels slider drags and hold-to-record.
+  fullScreenGestureEnabled: false,
+};
 
 /** Not `presentation: 'modal'`: on iOS a native modal would cover the app's dialogs and toasts. */
 export const MODAL_OPTIONS: NativeStackNavigationOptions = {

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useI18n } from '@/contexts/I18nContext';
 import { getQueueLength } from '@/domain/studySession/sessionQueue';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { TransitionGuard } from './controls/TransitionGuard';
 import { SessionProgressBar } from './SessionProgressBar';
 import { StudyPage } from './StudyPage';
 import { useStudyActions, useStudyState } from './StudyStoreContext';
-import { useAnnouncement } from './useAnnouncement';
 
 export function BreakPage(): ReactElement {
   const { t } = useI18n();

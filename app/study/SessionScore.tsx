@@ -11,9 +11,8 @@ import { DURATION_MS } from '@/constants/motion';
 import { useI18n } from '@/contexts/I18nContext';
 import { MINUTE_MS } from '@/domain/localDate';
 import { getRecallRate, type SessionTotals } from '@/domain/studySession/sessionTotals';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TranslationKey } from '@/locales';
-
-import { useAnnouncement } from './useAnnouncement';
 
 const EXCELLENT_RECALL_RATE = 0.8;
 const GOOD_RECALL_RATE = 0.5;

@@ -20,7 +20,7 @@ export const MODAL_EXIT_DURATION_MS = DURATION_MS.fast;
 
 /** A transparent native modal that waits for its siblings and shows dialogs and toasts above its content. */
 export function AppModal({ isVisible, onClose, onClosed, children }: AppModalProps): ReactElement | null {
-  const { modalId, isPresented } = useModalPresentation(isVisible, MODAL_EXIT_DURATION_MS);
+  const { modalId, isPresented, nativeModalProps } = useModalPresentation(isVisible, MODAL_EXIT_DURATION_MS);
   const activeDialog = useContext(ActiveDialogContext);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
@@ -41,7 +41,13 @@ export function AppModal({ isVisible, onClose, onClosed, children }: AppModalPro
 
   if (!isPresented) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={handleRequestClose}>
+    <Modal
+      {...nativeModalProps}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={handleRequestClose}
+    >
       <ModalIdContext value={modalId}>
         <DialogHost>{children}</DialogHost>
         <ToastHost />

@@ -44,6 +44,8 @@ export function AppText({
         TYPE_SCALE[variant],
         DIRECTION_STYLES[getTextDirection(language)],
         { color: colors[color], textAlign: align },
+        // iOS does not scale `lineHeight`, so in a frame that rounding made shorter the font drops to 4 pt.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />

@@ -1,10 +1,13 @@
-import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { DURATION_MS } from '@/constants/motion';
 import { MAX_FONT_SCALE, TYPE_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { getTextDirection } from '@/domain/languages';
+
+import { ModalIdContext } from './modalStack';
 
 export type AppTextInputProps = TextInputProps & {
   /** BCP 47 tag of the typed text. Defaults to the interface language. */
@@ -13,11 +16,30 @@ export type AppTextInputProps = TextInputProps & {
 };
 
 /** An unframed, themed input that fills its row. */
-export function AppTextInput({ lang, style, ...inputProps }: AppTextInputProps): ReactElement {
+export function AppTextInput({
+  lang,
+  autoFocus = false,
+  ref,
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { locale } = useI18n();
   const styles = useStyles();
   const direction = getTextDirection(lang ?? locale);
+  // Unlike Text, a native input takes its alignment from the device and never mirrors `textAlign`.
+  const textAlign = direction === 'rtl' ? 'right' : 'left';
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  // Android opens no keyboard for an input that takes the focus before its modal's window has it.
+  const isInModal = useContext(ModalIdContext) !== undefined;
+  const isAutoFocusDeferred = autoFocus && isInModal && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isAutoFocusDeferred) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), DURATION_MS.normal);
+    return (): void => clearTimeout(timer);
+  }, [isAutoFocusDeferred]);
 
   return (
     <TextInput
@@ -26,7 +48,9 @@ export function AppTextInput({ lang, style, ...inputProps }: AppTextInputProps):
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE.regular}
       {...inputProps}
-      style={[styles.input, { direction, writingDirection: direction }, style]}
+      ref={inputRef}
+      autoFocus={autoFocus && !isAutoFocusDeferred}
+      style={[styles.input, { direction, writingDirection: direction, textAlign }, style]}
     />
   );
 }

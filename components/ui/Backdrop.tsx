@@ -1,58 +1,27 @@
-import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useCallback, useContext, useSyncExternalStore, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 1.08 }] } },
-  animationDuration: 7000,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
-};
-
-/** Like `useIsFocused`, but returns true outside a navigator instead of throwing. */
-function useIsScreenFocused(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return (): void => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
+/** Not animated: Reanimated commits the native view tree on every frame of an animation. */
 export const Backdrop = memo(function Backdrop(): ReactElement {
   const { gradients } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const animationPlayState = useIsScreenFocused() ? 'running' : 'paused';
 
   return (
-    <LinearGradient colors={gradients.backdrop} style={[styles.layer, styles.clipped]}>
-      <Animated.View style={[styles.layer, !isMotionReduced && { ...PULSE_ANIMATION, animationPlayState }]}>
-        <View style={[styles.circle, styles.topCircle]} />
-        <View style={[styles.circle, styles.middleCircle]} />
-        <View style={[styles.circle, styles.bottomCircle]} />
-      </Animated.View>
+    <LinearGradient colors={gradients.backdrop} style={styles.layer}>
+      <View style={[styles.circle, styles.topCircle]} />
+      <View style={[styles.circle, styles.middleCircle]} />
+      <View style={[styles.circle, styles.bottomCircle]} />
     </LinearGradient>
   );
 });
 
 // The dark theme's colours are bright enough to tint either gradient without greying it.
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  clipped: { overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   circle: {
     position: 'absolute',
     aspectRatio: 1,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
@@ -10,7 +10,9 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { AnimatedView } from './AnimatedView';
 import { AppModal, MODAL_EXIT_DURATION_MS, type AppModalProps } from './AppModal';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { Scrim } from './Scrim';
 
 type BottomSheetProps = AppModalProps & {
@@ -34,10 +36,9 @@ export function BottomSheet({
 
   return (
     <AppModal {...modalProps}>
-      <KeyboardAvoidingView
+      <KeyboardInsetView
         aria-hidden={!isVisible}
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        bottomInset={insets.bottom}
         onAccessibilityEscape={onClose}
         style={[styles.overlay, !isVisible && styles.closing, { paddingTop: insets.top + SPACING.xxl }]}
       >
@@ -60,19 +61,19 @@ export function BottomSheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
+
               contentContainerStyle={[styles.body, styles.scrollContent]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.body, styles.fill]}>{children}</View>
           )}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </AnimatedView>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </AppModal>
   );
 }

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
@@ -17,6 +18,7 @@ type FieldFrameProps = {
 /** The label above a form control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, style, children }: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
+  useAnnouncement(error ?? null);
 
   return (
     <View style={[styles.frame, style]}>
@@ -29,7 +31,7 @@ export function FieldFrame({ label, error, hint, style, children }: FieldFramePr
       {!!error && (
         <AppText
           accessibilityRole="alert"
-          aria-live="polite"
+
           variant="caption"
           color="danger"
           style={styles.caption}

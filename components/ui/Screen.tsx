@@ -1,20 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { View, type ScrollView, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { Backdrop } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type ScreenProps = ScreenHeaderProps & {
@@ -58,8 +53,7 @@ export function Screen({
   return (
     <View testID={testID} style={styles.screen}>
       <Backdrop />
-      {/* The keyboard covers the bottom inset, so the offset removes it from the added padding. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+      <KeyboardInsetView bottomInset={bottomInset} style={styles.fill}>
         <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
           <ScreenHeader
             {...headerProps}
@@ -68,20 +62,20 @@ export function Screen({
           />
           {!!header && <View style={styles.fixedSection}>{header}</View>}
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               ref={scrollRef}
               refreshControl={refreshControl}
-              keyboardShouldPersistTaps="handled"
+
               contentContainerStyle={[styles.scrollContent, bodyStyle]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, bodyStyle]}>{children}</View>
           )}
           {!!footer && <View style={[styles.fixedSection, styles.footer]}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TONE_ICONS } from '@/constants/icons';
@@ -11,6 +11,7 @@ import { AnimatedView } from './AnimatedView';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { KeyboardInsetView } from './KeyboardInsetView';
 
 export type ToastProps = ToastOptions & { message: string; onDismiss: () => void };
 
@@ -28,7 +29,7 @@ export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps)
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.overlay, !action && styles.nonInteractive]}>
+    <KeyboardInsetView bottomInset={insets.bottom} style={[styles.overlay, !action && styles.nonInteractive]}>
       <View style={[CONTENT_COLUMN, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
         <AnimatedView animation="riseIn" style={styles.toast}>
           <Icon name={TONE_ICONS[tone]} tint={tones[tone].foreground} />
@@ -46,7 +47,7 @@ export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps)
           )}
         </AnimatedView>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

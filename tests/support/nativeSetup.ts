@@ -22,3 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
+
+// jest-expo's mock of the native module lacks this function.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: () => Promise.resolve(),
+}));

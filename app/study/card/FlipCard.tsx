@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStudyActions, useStudyState } from '@/app/study/StudyStoreContext';
-import { useAnnouncement } from '@/app/study/useAnnouncement';
 import { AnimatedView } from '@/components/ui/AnimatedView';
 import { Divider } from '@/components/ui/Divider';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StudyCard } from '@/stores/study/studyState';
 import { TRANSITION_MS } from '@/stores/study/studyStore';
 

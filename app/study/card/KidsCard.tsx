@@ -2,13 +2,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStudyState } from '@/app/study/StudyStoreContext';
-import { useAnnouncement } from '@/app/study/useAnnouncement';
 import { SpeakerButton } from '@/components/SpeakerButton';
 import { AnimatedView } from '@/components/ui/AnimatedView';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { getSpokenFront } from '@/domain/catalog/spokenText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StudyCard } from '@/stores/study/studyState';
 
 import { getFrontSide } from './cardSides';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStudyState } from '@/app/study/StudyStoreContext';
-import { useAnnouncement } from '@/app/study/useAnnouncement';
 import { AnimatedView } from '@/components/ui/AnimatedView';
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StudyCard } from '@/stores/study/studyState';
 
 import { CardDetails } from './CardDetails';

@@ -12,6 +12,8 @@ type SegmentPlayer = { player: VideoPlayer; isLoading: boolean; replaySegment: (
 function playFromStart(player: VideoPlayer, isSlow: boolean): void {
   // Android lowers the pitch of slowed audio by default.
   player.preservesPitch = true;
+  // On iOS the default stops other apps' audio, and nothing resumes it.
+  player.audioMixingMode = 'mixWithOthers';
   player.playbackRate = isSlow ? SLOW_PLAYBACK_RATE : 1;
   player.replay();
 }

@@ -8,7 +8,14 @@ import { SPACING } from '@/constants/layout';
 export function TransitionGuard({ style, ...viewProps }: ViewProps): ReactElement {
   const isTransitioning = useStudyState((state) => state.isTransitioning);
 
-  return <View {...viewProps} style={[styles.column, style, isTransitioning && styles.nonInteractive]} />;
+  // A collapsable view reparents its native children when `pointerEvents` changes, which resets screen reader focus.
+  return (
+    <View
+      {...viewProps}
+      collapsable={false}
+      style={[styles.column, style, isTransitioning && styles.nonInteractive]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

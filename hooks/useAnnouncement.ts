@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` whenever it changes. The pressed button is gone by then. */
+/** Has the screen reader speak `text` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(text: string | null): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);
