@@ -69,7 +69,7 @@ export function BarPlot({ values, color, selectedIndex, onSelect }: BarPlotProps
                 height={height}
                 rx={Math.min(barWidth / 4, height / 2)}
                 fill={value > 0 || isSelected ? colors[color] : colors.borderStrong}
-                opacity={isSelected ? 1 : 0.55}
+                opacity={isSelected ? 1 : 0.68}
               />
             );
           })}

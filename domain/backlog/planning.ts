@@ -8,10 +8,12 @@ const LARGE_BACKLOG_COUNT = 500;
 const VERY_LARGE_BACKLOG_COUNT = 3000;
 const MIN_MISSED_DAY_COUNT = 3;
 const LIMIT_STEP = 5;
-/** Plans allow for poor recall after a break. */
-const PLANNED_REVIEWS_PER_FAILURE = 4;
-/** More lenient than planning, so that ordinary variation does not mark a plan as behind schedule. */
-const CHECKED_REVIEWS_PER_FAILURE = 8;
+const LIMIT_GROWTH_FACTOR = 1.05;
+/**
+ * From poor recall after a break to perfect recall. Better recall does not always need a lower limit: cards
+ * that are reviewed together fall due together, and such a peak can move onto the last day.
+ */
+const REVIEWS_PER_FAILURE_SCENARIOS = [3, 4, 6, 10, Infinity];
 
 /** A user who studies daily can have MIN_BACKLOG_COUNT cards due without being behind. */
 export function shouldOfferBacklogPlan(
@@ -35,20 +37,19 @@ function listPlanDayCounts(totalDueCount: number): number[] {
   return totalDueCount < VERY_LARGE_BACKLOG_COUNT ? [7, 14, 30] : [14, 30, 60];
 }
 
-/** Doubles the limit until it suffices, then bisects. The result is always a limit that the simulation passed. */
-function findDailyReviewLimit(workload: Workload): number {
-  const isSufficient = (stepCount: number): boolean =>
-    canClearWorkload(workload, stepCount * LIMIT_STEP, PLANNED_REVIEWS_PER_FAILURE);
+function roundUpLimit(limit: number): number {
+  return Math.max(1, Math.ceil(limit / LIMIT_STEP)) * LIMIT_STEP;
+}
 
-  let upperStepCount = 1;
-  while (!isSufficient(upperStepCount)) upperStepCount *= 2;
-  let lowerStepCount = upperStepCount / 2;
-  while (upperStepCount - lowerStepCount > 1) {
-    const middleStepCount = Math.floor((lowerStepCount + upperStepCount) / 2);
-    if (isSufficient(middleStepCount)) upperStepCount = middleStepCount;
-    else lowerStepCount = middleStepCount;
-  }
-  return upperStepCount * LIMIT_STEP;
+/** Searches upward for a limit that passes every scenario. Peaks make the outcome non-monotonic, so it cannot bisect. */
+function findDailyReviewLimit(workload: Workload): number {
+  const { schedulesByDay, sampleWeight } = workload;
+  const isSufficient = (limit: number): boolean =>
+    REVIEWS_PER_FAILURE_SCENARIOS.every((scenario) => canClearWorkload(workload, limit, scenario));
+
+  let limit = roundUpLimit((schedulesByDay.flat().length * sampleWeight) / schedulesByDay.length);
+  while (!isSufficient(limit)) limit = roundUpLimit(limit * LIMIT_GROWTH_FACTOR);
+  return limit;
 }
 
 /**
@@ -75,8 +76,10 @@ export function proposeBacklogPlans(
   return plans;
 }
 
-/** Whether the limit of `activePlan` still clears every card by its end date. */
+/** Whether the limit of `activePlan` still clears every card by its end date in some scenario. */
 export function isPlanOnSchedule(state: BacklogState, activePlan: BacklogPlan): boolean {
   const workload = createWorkload(state, countPlanDays(state.today, activePlan.endDate));
-  return canClearWorkload(workload, activePlan.dailyReviewLimit, CHECKED_REVIEWS_PER_FAILURE);
+  return REVIEWS_PER_FAILURE_SCENARIOS.some((scenario) =>
+    canClearWorkload(workload, activePlan.dailyReviewLimit, scenario),
+  );
 }

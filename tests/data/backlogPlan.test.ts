@@ -22,10 +22,10 @@ async function openBacklog(dueCount) {
   return { clock: device.clock, database, plans };
 }
 
-/** Reviews what is due now, fails one card in five, and repeats each failed card. */
+/** Reviews what is due now, fails one card in four, and repeats each failed card. */
 async function reviewDueCards(database) {
   for (const [index, entry] of (await database.buildStudyQueue()).entries()) {
-    if (index % 5 === 2) await database.gradeCard({ ...entry, grade: 1, elapsedMs: 5000 });
+    if (index % 4 === 2) await database.gradeCard({ ...entry, grade: 1, elapsedMs: 5000 });
     await database.gradeCard({ ...entry, grade: 4, elapsedMs: 5000 });
   }
 }
@@ -92,6 +92,16 @@ test('reviews made today before the plan starts raise its limit', () => {
       )[0].dailyReviewLimit,
   );
   expect(limitAfterReviews).toBeGreaterThan(limitWithoutReviews);
+});
+
+test('a slow plan is found although some higher limits end on a peak of repeated cards', async () => {
+  const { device, database } = await openLocalDevice({ time: NOW });
+  await createCourse(
+    database,
+    createScheduledCards({ cardCount: 640, firstDueAt: NOW - 21 * DAY_MS, dayCount: 25 }),
+  );
+  const { plans } = await loadBacklogProposals(database, device.clock);
+  expect(plans.map(({ endDate }) => endDate)).toEqual(['2026-03-08', '2026-03-15', '2026-03-31']);
 });
 
 test('a plan has no progress after its end date', async () => {

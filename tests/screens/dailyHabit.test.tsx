@@ -178,6 +178,16 @@ describe('a backlog plan', () => {
     expect(screen.getByLabelText('New cards: 1')).toBeVisible();
   });
 
+  test('that is finished early offers to bring back new cards', async () => {
+    await launchSignedInApp({
+      time: MONDAY_MORNING,
+      profile: { backlogPlan: { dailyReviewLimit: 30, startDate: '2026-02-25', endDate: '2026-03-03' } },
+      prepare: ({ database }) => createCourse(database, [['la olla', 'pot']]),
+    });
+    await pressButton('Bring back new cards');
+    expect(await screen.findByLabelText('New cards: 1')).toBeVisible();
+  });
+
   test('warns after missed days, and a new pace keeps its end date', async () => {
     await advanceTime(await startPlan(), 4 * DAY_MS);
     expect(await screen.findByText('At this pace you won’t finish by Mar 8')).toBeVisible();
