@@ -1,6 +1,6 @@
 import type { UiLanguage } from '@/domain/languages';
 
-import type { en } from './en';
+import type en from './en.json';
 
 type PluralForms = { one: string; other: string };
 
@@ -14,7 +14,9 @@ export type TranslationKey = KeyPaths<typeof en>;
 
 export type Messages = { [key: string]: string | Messages };
 
-/* eslint-disable @typescript-eslint/no-require-imports -- require() defers evaluation until the language is selected. */
+// require() defers evaluating a language until it is selected.
 export const MESSAGE_LOADERS: Partial<Record<UiLanguage, () => Messages>> & { en: () => Messages } = {
-  en: () => require('./en').en,
+  ar: () => require('./ar.json'),
+  de: () => require('./de.json'),
+  en: () => require('./en.json'),
 };
