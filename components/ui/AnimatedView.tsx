@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -19,12 +19,18 @@ export function AnimatedView({
   ...viewProps
 }: AnimatedViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  // Reanimated registers an animation after the first commit, so a device would draw one frame at the final
+  // position. A second commit before that frame is drawn applies the first keyframe.
+  const [isRegistered, setIsRegistered] = useState(false);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The second commit is the purpose.
+  useLayoutEffect(() => setIsRegistered(true), []);
 
   return (
     <Animated.View
       {...viewProps}
       style={[
         style,
+        !isRegistered && { opacity: 0 },
         !isMotionReduced && {
           animationName: KEYFRAMES[animation],
           animationDuration: durationMs,
