@@ -19,4 +19,5 @@ export const MESSAGE_LOADERS: Partial<Record<UiLanguage, () => Messages>> & { en
   ar: () => require('./ar.json'),
   de: () => require('./de.json'),
   en: () => require('./en.json'),
+  ja: () => require('./ja.json'),
 };
