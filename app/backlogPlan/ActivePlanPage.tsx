@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { BacklogProgressCard } from '@/components/BacklogProgressCard';
-import { CardHeading } from '@/components/CardHeading';
+import { BacklogProgressCard } from '@/components/dailyHabit/BacklogProgressCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useDialog } from '@/contexts/DialogContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CardRow } from '@/components/CardRow';
+import { CardRow } from '@/components/cards/CardRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import type { CardWithReviewItem } from '@/data/userDatabase';
 import type { UserCourse } from '@/domain/course';

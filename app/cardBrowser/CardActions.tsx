@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { ButtonRow } from '@/components/ButtonRow';
 import { Button, type ButtonAction } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CardWithReviewItem } from '@/data/userDatabase';
 import type { UserCourse } from '@/domain/course';

@@ -1,10 +1,10 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardListFallback } from '@/components/CardListFallback';
-import { ScreenList } from '@/components/ScreenList';
-import { StudyDirectionSwitch } from '@/components/StudyDirectionSwitch';
+import { CardListFallback } from '@/components/cards/CardListFallback';
+import { StudyDirectionSwitch } from '@/components/courses/StudyDirectionSwitch';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';

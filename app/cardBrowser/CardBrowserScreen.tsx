@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { MissingCourseScreen } from '@/components/MissingCourseScreen';
+import { MissingCourseScreen } from '@/components/courses/MissingCourseScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';

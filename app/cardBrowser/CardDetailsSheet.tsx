@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { CardEditorSheet, type CardEditorTarget } from '@/components/CardEditorSheet';
+import { CardEditorSheet, type CardEditorTarget } from '@/components/cards/CardEditorSheet';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CardWithReviewItem } from '@/data/userDatabase';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SeriesArtwork } from '@/components/SeriesArtwork';
+import { SeriesArtwork } from '@/components/catalog/SeriesArtwork';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { LevelBadge } from '@/components/ui/LevelBadge';

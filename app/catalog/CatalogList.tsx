@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CatalogRow } from '@/components/CatalogRow';
+import { CatalogRow } from '@/components/catalog/CatalogRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useProfile } from '@/hooks/useProfile';
 import type { CatalogSearchState } from '@/stores/catalogSearchStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { DownloadControl } from '@/components/DownloadControl';
+import { DownloadControl } from '@/components/catalog/DownloadControl';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

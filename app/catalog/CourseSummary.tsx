@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CourseBadges } from '@/components/CourseBadges';
-import { SeriesArtwork } from '@/components/SeriesArtwork';
+import { CourseBadges } from '@/components/catalog/CourseBadges';
+import { SeriesArtwork } from '@/components/catalog/SeriesArtwork';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { LanguageSheet } from '@/components/LanguageSheet';
+import { LanguageSheet } from '@/components/pickers/LanguageSheet';
 import { Chip } from '@/components/ui/Chip';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { useI18n } from '@/contexts/I18nContext';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ButtonRow } from '@/components/ButtonRow';
-import { CardFormFields } from '@/components/CardFormFields';
+import { CardFormFields } from '@/components/cards/CardFormFields';
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useI18n } from '@/contexts/I18nContext';
 import { type CardText, cardTextSchema } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { CardListFallback } from '@/components/CardListFallback';
-import { CourseActionSheet } from '@/components/CourseActionSheet';
-import { ScreenList } from '@/components/ScreenList';
+import { CardListFallback } from '@/components/cards/CardListFallback';
+import { CourseActionSheet } from '@/components/courses/CourseActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserStores } from '@/contexts/StoresContext';
 import type { Card } from '@/domain/card';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { MissingCourseScreen } from '@/components/MissingCourseScreen';
+import { MissingCourseScreen } from '@/components/courses/MissingCourseScreen';
 import { useUserCourse } from '@/hooks/useUserCourse';
 
 import { CourseEditor } from './CourseEditor';

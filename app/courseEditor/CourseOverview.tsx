@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '@/components/ButtonRow';
-import { CourseProgressSummary } from '@/components/CourseProgressSummary';
-import { PublishControl } from '@/components/PublishControl';
-import { StudyDirectionSwitch } from '@/components/StudyDirectionSwitch';
+import { CourseProgressSummary } from '@/components/courses/CourseProgressSummary';
+import { StudyDirectionSwitch } from '@/components/courses/StudyDirectionSwitch';
+import { PublishControl } from '@/components/publishing/PublishControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';

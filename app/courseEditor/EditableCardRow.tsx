@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardRow } from '@/components/CardRow';
+import { CardRow } from '@/components/cards/CardRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectionMark } from '@/components/ui/SelectionMark';

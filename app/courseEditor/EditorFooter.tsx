@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ButtonRow } from '@/components/ButtonRow';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useI18n } from '@/contexts/I18nContext';
 import type { UserCourse } from '@/domain/course';
 import { useStudyAction } from '@/hooks/useStudyAction';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { CardEditorSheet } from '@/components/CardEditorSheet';
-import { CourseFormSheet } from '@/components/CourseFormSheet';
+import { CardEditorSheet } from '@/components/cards/CardEditorSheet';
+import { CourseFormSheet } from '@/components/courses/CourseFormSheet';
 import { useUserStores } from '@/contexts/StoresContext';
 import type { CardWithReviewItem } from '@/data/userDatabase';
 import type { UserCourse } from '@/domain/course';

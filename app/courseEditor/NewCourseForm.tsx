@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CourseFormFields } from '@/components/CourseFormFields';
+import { CourseFormFields } from '@/components/courses/CourseFormFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';

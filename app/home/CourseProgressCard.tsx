@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CourseProgressSummary } from '@/components/CourseProgressSummary';
+import { CourseProgressSummary } from '@/components/courses/CourseProgressSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { UserCourse } from '@/domain/course';

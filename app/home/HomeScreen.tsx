@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AccessNotice } from '@/components/AccessNotice';
-import { BacklogOffer } from '@/components/BacklogOffer';
-import { RecommendedCourse } from '@/components/RecommendedCourse';
-import { StreakCard } from '@/components/StreakCard';
-import { SyncStatusRow } from '@/components/SyncStatusRow';
+import { AccessNotice } from '@/components/access/AccessNotice';
+import { RecommendedCourse } from '@/components/catalog/RecommendedCourse';
+import { BacklogOffer } from '@/components/dailyHabit/BacklogOffer';
+import { StreakCard } from '@/components/dailyHabit/StreakCard';
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { WaveCard } from '@/components/WaveCard';
+import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserData } from '@/hooks/useUserData';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenList } from '@/components/ScreenList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import type { UserCourse } from '@/domain/course';

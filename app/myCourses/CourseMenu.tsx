@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CourseActionSheet } from '@/components/CourseActionSheet';
+import { CourseActionSheet } from '@/components/courses/CourseActionSheet';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import type { UserCourse } from '@/domain/course';

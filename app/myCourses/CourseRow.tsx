@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CourseProgressSummary } from '@/components/CourseProgressSummary';
-import { DownloadControl } from '@/components/DownloadControl';
+import { DownloadControl } from '@/components/catalog/DownloadControl';
+import { CourseProgressSummary } from '@/components/courses/CourseProgressSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { DailyGoalPicker } from '@/components/DailyGoalPicker';
-import { LanguagePicker } from '@/components/LanguagePicker';
-import { LevelPicker } from '@/components/LevelPicker';
+import { DailyGoalPicker } from '@/components/pickers/DailyGoalPicker';
+import { LanguagePicker } from '@/components/pickers/LanguagePicker';
+import { LevelPicker } from '@/components/pickers/LevelPicker';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Logo } from '@/components/Logo';
-import { RestoreProgress } from '@/components/RestoreProgress';
+import { RestoreProgress } from '@/components/sync/RestoreProgress';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { RootStackParamList } from '@/app/navigation/routes';
-import { AccessOptions } from '@/components/AccessOptions';
+import { AccessOptions } from '@/components/access/AccessOptions';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

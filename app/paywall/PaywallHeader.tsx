@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PaywallTrigger } from '@/app/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { WaveCard } from '@/components/WaveCard';
+import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { createAccessContext, hasCourseAccess } from '@/domain/access';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LegalLinks } from '@/components/LegalLinks';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';

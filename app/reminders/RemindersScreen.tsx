@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ReminderProblemBanner } from '@/components/ReminderProblemBanner';
+import { ReminderProblemBanner } from '@/components/dailyHabit/ReminderProblemBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { LoadingState } from '@/components/ui/LoadingState';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { DailyGoalPicker } from '@/components/DailyGoalPicker';
+import { DailyGoalPicker } from '@/components/pickers/DailyGoalPicker';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';

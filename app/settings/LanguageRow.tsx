@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { LanguagePickerProps } from '@/components/LanguagePicker';
-import { LanguageSheet } from '@/components/LanguageSheet';
+import type { LanguagePickerProps } from '@/components/pickers/LanguagePicker';
+import { LanguageSheet } from '@/components/pickers/LanguageSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import type { IconName } from '@/constants/icons';
 import { useI18n } from '@/contexts/I18nContext';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { LevelPicker } from '@/components/LevelPicker';
+import { LevelPicker } from '@/components/pickers/LevelPicker';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useI18n } from '@/contexts/I18nContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SubscriptionCard } from '@/components/SubscriptionCard';
+import { SubscriptionCard } from '@/components/access/SubscriptionCard';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';

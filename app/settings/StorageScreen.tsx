@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { DownloadControl } from '@/components/DownloadControl';
-import { SeriesArtwork } from '@/components/SeriesArtwork';
+import { DownloadControl } from '@/components/catalog/DownloadControl';
+import { SeriesArtwork } from '@/components/catalog/SeriesArtwork';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { WaveCard } from '@/components/WaveCard';
+import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LegalNotice } from '@/components/LegalNotice';
+import { LegalNotice } from '@/components/legal/LegalNotice';
 import { SendCodeError } from '@/components/SendCodeError';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';

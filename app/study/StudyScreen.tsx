@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { SyncStatusRow } from '@/components/SyncStatusRow';
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useI18n } from '@/contexts/I18nContext';

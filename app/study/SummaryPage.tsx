@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { ReminderOffer } from '@/components/ReminderOffer';
-import { StreakCard } from '@/components/StreakCard';
-import { SyncStatusRow } from '@/components/SyncStatusRow';
+import { ReminderOffer } from '@/components/dailyHabit/ReminderOffer';
+import { StreakCard } from '@/components/dailyHabit/StreakCard';
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';

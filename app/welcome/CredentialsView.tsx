@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LegalNotice } from '@/components/LegalNotice';
+import { LegalNotice } from '@/components/legal/LegalNotice';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PageHeading } from '@/components/ui/PageHeading';

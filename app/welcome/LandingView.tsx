@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LanguageSheet } from '@/components/LanguageSheet';
 import { Logo } from '@/components/Logo';
+import { LanguageSheet } from '@/components/pickers/LanguageSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { SaveCardSheet } from '@/components/SaveCardSheet';
+import { SaveCardSheet } from '@/components/cards/SaveCardSheet';
 import type { CardText } from '@/domain/card';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 

@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { useDiscardGuard } from '@/app/ai/useDiscardGuard';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { LanguageField } from '@/components/LanguageField';
-import { LevelPicker } from '@/components/LevelPicker';
+import { LanguageField } from '@/components/pickers/LanguageField';
+import { LevelPicker } from '@/components/pickers/LevelPicker';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ReportButton } from '@/app/ai/ReportButton';
-import { CoursePickerSheet } from '@/components/CoursePickerSheet';
+import { CoursePickerSheet } from '@/components/courses/CoursePickerSheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';

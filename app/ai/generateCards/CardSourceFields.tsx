@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { LanguageField } from '@/components/LanguageField';
-import { LevelPicker } from '@/components/LevelPicker';
+import { LanguageField } from '@/components/pickers/LanguageField';
+import { LevelPicker } from '@/components/pickers/LevelPicker';
 import { Banner } from '@/components/ui/Banner';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';

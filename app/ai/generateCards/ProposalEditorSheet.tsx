@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CardFormFields } from '@/components/CardFormFields';
+import { CardFormFields } from '@/components/cards/CardFormFields';
 import { FormSheet } from '@/components/FormSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import { type CardText, cardTextSchema } from '@/domain/card';

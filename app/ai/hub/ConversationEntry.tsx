@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePracticeWords } from '@/app/ai/usePracticeWords';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { WaveCard } from '@/components/WaveCard';
+import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useProfile } from '@/hooks/useProfile';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LanguageSheet } from '@/components/LanguageSheet';
+import { LanguageSheet } from '@/components/pickers/LanguageSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';

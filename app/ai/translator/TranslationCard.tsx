@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DeleteRecordButton } from '@/app/ai/DeleteRecordButton';
 import { ReportButton } from '@/app/ai/ReportButton';
-import type { SaveCardRequest } from '@/components/SaveCardSheet';
+import type { SaveCardRequest } from '@/components/cards/SaveCardSheet';
 import { SpeakerButton } from '@/components/SpeakerButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

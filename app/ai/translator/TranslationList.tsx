@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 
 import { HistoryStatus } from '@/app/ai/HistoryStatus';
 import { useOnlineRefresh } from '@/app/ai/useOnlineRefresh';
+import { type SaveCardRequest, SaveCardSheet } from '@/components/cards/SaveCardSheet';
 import { ReportSheet } from '@/components/ReportSheet';
-import { type SaveCardRequest, SaveCardSheet } from '@/components/SaveCardSheet';
-import { ScreenList } from '@/components/ScreenList';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';

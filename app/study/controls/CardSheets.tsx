@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CardEditorSheet } from '@/components/CardEditorSheet';
+import { CardEditorSheet } from '@/components/cards/CardEditorSheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useI18n } from '@/contexts/I18nContext';

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useI18n } from '@/contexts/I18nContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useBillingActions } from '@/hooks/useBillingActions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+
+/** The ways to get access without a new payment. */
+export function AccessOptions(): ReactElement {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { settings } = useServices();
+  const { activeAction, restorePurchases } = useBillingActions();
+  const isOnline = useIsOnline();
+  const isRestoring = activeAction === 'restore';
+
+  return (
+    <ListGroup>
+      {settings.isAccessCodeEntryVisible && (
+        <ListRow
+          icon="ticket-outline"
+          title={t('access.enterCode')}
+          isDisabled={activeAction !== null}
+          onPress={() => navigation.navigate('AccessCode')}
+        />
+      )}
+      <ListRow
+        icon="refresh"
+        title={t('access.restore')}
+        subtitle={isOnline ? undefined : t('common.offline.title')}
+        aria-busy={isRestoring}
+        trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.accent} />}
+        isDisabled={activeAction !== null || !isOnline}
+        onPress={restorePurchases}
+      />
+    </ListGroup>
+  );
+}
