@@ -5,12 +5,16 @@ import { Platform } from 'react-native';
 
 import { FakeBilling } from './billing/FakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { emulateFontScale } from './browser/emulateFontScale';
 import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 import { createNativeServices } from './createNativeServices';
 import { DevApp } from './DevApp';
 import { DEV_APP_SETTINGS } from './devAppSettings';
 
-if (Platform.OS === 'web') preserveCoveredScreenLayout();
+if (Platform.OS === 'web') {
+  preserveCoveredScreenLayout();
+  emulateFontScale();
+}
 
 const platformServices = Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
 const services = {

@@ -1,36 +1,32 @@
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { ARTIFACTS_DIRECTORY } from '@/dev/launcher/projectPaths';
 import { createTranslate } from '@/locales/createTranslate';
 
+import { findLayoutViolations } from './findLayoutViolations';
+
 export const SCREENSHOT_LOCALE = process.env.SCREENSHOT_LOCALE ?? 'en';
 export const SCREENSHOT_WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
-const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
+export const SCREENSHOT_TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
 
 const OUTPUT_DIRECTORY = path.join(
   ARTIFACTS_DIRECTORY,
   'screenshots',
-  `${SCREENSHOT_LOCALE}-${SCREENSHOT_WIDTH}-x${TEXT_SCALE}`,
+  `${SCREENSHOT_LOCALE}-${SCREENSHOT_WIDTH}-x${SCREENSHOT_TEXT_SCALE}`,
 );
 
 /** Specs find controls through translation keys, so that they run in every interface language. */
 export const t = createTranslate(SCREENSHOT_LOCALE);
 
-// Runs in the page. A browser has no system text size, so this multiplies the size of each text element.
-function scaleText(factor) {
-  const elements = [...document.querySelectorAll('[dir], input, textarea')].filter(
-    (element) =>
-      element.matches('input, textarea') ||
-      [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE),
-  );
-  const sizes = elements.map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of sizes) {
-    if (/ionicons/i.test(fontFamily)) continue;
-    element.style.fontSize = `${fontSize * factor}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * factor}px`;
+// Runs in the page. react-native-web does not implement `adjustsFontSizeToFit`.
+function shrinkAdjustableText() {
+  for (const element of document.querySelectorAll<HTMLElement>('[data-adjusts-font-size=true]')) {
+    if (element.scrollWidth <= element.clientWidth) continue;
+    const fontSize = parseFloat(getComputedStyle(element).fontSize);
+    element.style.fontSize = `${(fontSize * (element.clientWidth - 1)) / element.scrollWidth}px`;
   }
 }
 
@@ -40,10 +36,10 @@ function waitForPaint(page) {
   );
 }
 
-/** Saves the current screen as NAME.dark.png and NAME.light.png. */
+/** Saves the current screen as NAME.dark.png and NAME.light.png. A layout violation fails the test at its end. */
 export async function captureScreen(page, name) {
   await page.evaluate(() => document.fonts.ready);
-  if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
+  await page.evaluate(shrinkAdjustableText);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
@@ -52,5 +48,6 @@ export async function captureScreen(page, name) {
       animations: 'disabled',
     });
   }
-  if (TEXT_SCALE !== 1) await page.evaluate(scaleText, 1 / TEXT_SCALE);
+  const violations = await page.evaluate(findLayoutViolations, MIN_TOUCH_SIZE);
+  expect.soft(violations, `Layout violations in ${name}`).toEqual([]);
 }
