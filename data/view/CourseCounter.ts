@@ -82,7 +82,9 @@ export class CourseCounter {
   /** No card falls due after `now` and before the returned time. */
   getNextChangeTime(now: number): number {
     if (this.getTotals(now, 0).dueLaterTodayCount === 0) return this.dayEndsAt;
-    return Math.min(this.windowEndsAt, ...[...this.countsByDueTime.keys()].filter((dueAt) => dueAt > now));
+    return [...this.countsByDueTime.keys()]
+      .filter((dueAt) => dueAt > now)
+      .reduce((earliestDueAt, dueAt) => Math.min(earliestDueAt, dueAt), this.windowEndsAt);
   }
 
   /** Adds the items from `startIndex` whose due key is below `endKey`, and returns the index after them. */

@@ -70,6 +70,8 @@ export const MessageList = memo(function MessageList({
       <FlatList
         ref={listRef}
         inverted
+        // Android's default of true keeps the text of a message from being selected.
+        removeClippedSubviews={false}
         data={list.items}
         keyExtractor={({ id }) => id}
         renderItem={renderMessage}
