@@ -2,7 +2,8 @@ import { useDialog } from '@/contexts/DialogContext';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUserStores } from '@/contexts/StoresContext';
-import { useDatabaseAction } from '@/hooks/useDatabaseAction';
+
+import { useProfileUpdate } from './useProfileUpdate';
 
 interface AiConsent {
   /** Asks unless the user has already agreed. Resolves to whether data may go to the model's provider. */
@@ -16,14 +17,10 @@ export function useAiConsent(): AiConsent {
   const { confirm } = useDialog();
   const { clock } = useServices();
   const { userDataStore } = useUserStores();
-  const runDatabaseAction = useDatabaseAction();
+  const updateProfile = useProfileUpdate();
 
   function hasConsent(): boolean {
     return Boolean(userDataStore.getState().profile?.aiConsentAt);
-  }
-
-  function saveConsent(aiConsentAt: number | null): Promise<boolean> {
-    return runDatabaseAction((database) => database.updateProfile({ aiConsentAt }));
   }
 
   async function requestConsent(): Promise<boolean> {
@@ -34,7 +31,7 @@ export function useAiConsent(): AiConsent {
       confirmLabel: t('ai.consent.accept'),
       cancelLabel: t('common.notNow'),
     });
-    return isAccepted && saveConsent(clock.getTime());
+    return isAccepted && updateProfile({ aiConsentAt: clock.getTime() });
   }
 
   async function withdrawConsent(): Promise<void> {
@@ -45,7 +42,7 @@ export function useAiConsent(): AiConsent {
       confirmLabel: t('ai.consent.withdraw'),
       isDestructive: true,
     });
-    if (isConfirmed) await saveConsent(null);
+    if (isConfirmed) await updateProfile({ aiConsentAt: null });
   }
 
   return {

@@ -1,7 +1,8 @@
 import { useDialog } from '@/contexts/DialogContext';
 import { useI18n } from '@/contexts/I18nContext';
-import { useDatabaseAction } from '@/hooks/useDatabaseAction';
 import { useProfile } from '@/hooks/useProfile';
+
+import { useProfileUpdate } from './useProfileUpdate';
 
 interface BlockedAuthors {
   readonly blockedAuthorIds: readonly string[];
@@ -13,11 +14,11 @@ interface BlockedAuthors {
 export function useBlockedAuthors(): BlockedAuthors {
   const { t } = useI18n();
   const { confirm } = useDialog();
-  const runDatabaseAction = useDatabaseAction();
+  const updateProfile = useProfileUpdate();
   const { blockedAuthorIds } = useProfile();
 
   async function saveAuthorIds(authorIds: readonly string[]): Promise<void> {
-    await runDatabaseAction((database) => database.updateProfile({ blockedAuthorIds: authorIds }));
+    await updateProfile({ blockedAuthorIds: authorIds });
   }
 
   return {

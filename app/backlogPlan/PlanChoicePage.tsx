@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -20,9 +21,9 @@ import { useUserData } from '@/hooks/useUserData';
 
 import { PlanRules } from './PlanRules';
 
-type PlanChoicePageProps = { activePlan: BacklogPlan | null; onSaved: () => void };
+type PlanChoicePageProps = { activePlan: BacklogPlan | null; onSaved: () => void; onCancel: () => void };
 
-export function PlanChoicePage({ activePlan, onSaved }: PlanChoicePageProps): ReactElement {
+export function PlanChoicePage({ activePlan, onSaved, onCancel }: PlanChoicePageProps): ReactElement {
   const { t, formatDate, formatMinutes } = useI18n();
   const { clock } = useServices();
   const updateProfile = useProfileUpdate();
@@ -48,10 +49,25 @@ export function PlanChoicePage({ activePlan, onSaved }: PlanChoicePageProps): Re
     else setIsSaving(false);
   }
 
+  if (waitingCount === 0) {
+    return (
+      <Screen testID="backlog-plan-screen" title={t('backlog.title')} onLeadingPress={onCancel}>
+        <EmptyState
+          icon="trophy"
+          tone="success"
+          title={t('backlog.complete.title')}
+          message={t('backlog.complete.message')}
+          action={{ label: t('common.done'), onPress: onCancel }}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       testID="backlog-plan-screen"
       title={t('backlog.title')}
+      onLeadingPress={onCancel}
       footer={
         selectedPlan && (
           <Button

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconListItem } from '@/components/IconListItem';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 
@@ -18,12 +18,11 @@ export function PlanRules(): ReactElement {
   return (
     <View style={styles.rules}>
       {RULES.map(({ name, icon }) => (
-        <View key={name} style={styles.rule}>
-          <Icon name={icon} size={20} color="accent" />
-          <AppText variant="caption" color="textMuted" style={styles.text}>
+        <IconListItem key={name} icon={icon}>
+          <AppText variant="caption" color="textMuted">
             {t(`backlog.rules.${name}`)}
           </AppText>
-        </View>
+        </IconListItem>
       ))}
     </View>
   );
@@ -31,6 +30,4 @@ export function PlanRules(): ReactElement {
 
 const styles = StyleSheet.create({
   rules: { gap: SPACING.md, padding: SPACING.xs },
-  rule: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
 });

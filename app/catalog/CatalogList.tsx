@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogRow } from '@/components/catalog/CatalogRow';
-import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { SPACING } from '@/constants/layout';
 import { useProfile } from '@/hooks/useProfile';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import type { CatalogSearchState } from '@/stores/catalogSearchStore';
 
 import { BlockedAuthorsNotice } from './BlockedAuthorsNotice';
@@ -17,14 +18,10 @@ type CatalogListProps = { search: CatalogSearchState; banner: ReactElement | nul
 export function CatalogList({ search, banner }: CatalogListProps): ReactElement {
   const { filters, entries, status } = search;
   const { blockedAuthorIds } = useProfile();
-  const listRef = useRef<FlashListRef<CatalogListItem>>(null);
+  const listRef = useScrollReset<CatalogListItem>(filters);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => buildListItems(entries, blockedAuthorIds), [entries, blockedAuthorIds]);
   const showsLanguages = filters.langTo === null || filters.langFrom === null;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
 
   async function refreshEntries(): Promise<void> {
     setIsRefreshing(true);
@@ -33,7 +30,7 @@ export function CatalogList({ search, banner }: CatalogListProps): ReactElement 
   }
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       testID="catalog-list"
       data={items}
@@ -60,16 +57,11 @@ export function CatalogList({ search, banner }: CatalogListProps): ReactElement 
       onEndReachedThreshold={1}
       refreshing={isRefreshing}
       onRefresh={refreshEntries}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
   item: { paddingBottom: SPACING.sm },
   footer: { gap: SPACING.md },
 });

@@ -12,6 +12,7 @@ import { useDownloadAction } from '@/hooks/useDownloadAction';
 import { useDownloadsState } from '@/hooks/useDownloadsState';
 import { useIsCourseLocked } from '@/hooks/useIsCourseLocked';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useStudyAction } from '@/hooks/useStudyAction';
 import { useUserData } from '@/hooks/useUserData';
 
 type CourseActionsProps = { course: CourseMetadata; isEnrolled: boolean; hasProduct: boolean };
@@ -24,21 +25,18 @@ export function CourseActions({ course, isEnrolled, hasProduct }: CourseActionsP
   const isLocked = useIsCourseLocked(course);
   const isOwned = useUserData((state) => isProductOwned(createAccessContext(state, state.now), course.id));
   const startCourse = useDownloadsState((state) => state.startCourse);
+  const studyAction = useStudyAction(course.id);
   const [isStarting, setIsStarting] = useState(false);
 
   function openPaywall(initialPlan?: 'course'): void {
     navigation.navigate('Paywall', { trigger: 'locked_course', courseId: course.id, initialPlan });
   }
 
-  function openStudySession(): void {
-    navigation.navigate('Study', { courseId: course.id });
-  }
-
   async function enrollAndStudy(): Promise<void> {
     setIsStarting(true);
     const hasStarted = await runAction(startCourse(course));
     setIsStarting(false);
-    if (hasStarted && navigation.isFocused()) openStudySession();
+    if (hasStarted && navigation.isFocused()) navigation.navigate('Study', { courseId: course.id });
   }
 
   function getMainAction(): ButtonAction & { testID?: string } {
@@ -50,14 +48,7 @@ export function CourseActions({ course, isEnrolled, hasProduct }: CourseActionsP
         onPress: () => openPaywall(),
       };
     }
-    if (isEnrolled && !isStarting) {
-      return {
-        testID: 'study-course',
-        label: t('catalog.detail.study'),
-        icon: 'play',
-        onPress: openStudySession,
-      };
-    }
+    if (isEnrolled && !isStarting) return { ...studyAction, testID: 'study-course' };
     return {
       testID: 'start-course',
       label: t('catalog.detail.start'),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ReportSheet } from '@/components/ReportSheet';
-import { ActionSheet } from '@/components/ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CourseMetadata } from '@/domain/course';
@@ -12,7 +12,6 @@ import { useLeaveCourse } from '@/hooks/useLeaveCourse';
 import { useUserData } from '@/hooks/useUserData';
 
 type CourseMenuProps = { course: CourseMetadata; isEnrolled: boolean };
-type MenuAction = ComponentProps<typeof ActionSheet>['actions'][number];
 
 export function CourseMenu({ course, isEnrolled }: CourseMenuProps): ReactElement {
   const { id: courseId, ownerId } = course;
@@ -25,7 +24,7 @@ export function CourseMenu({ course, isEnrolled }: CourseMenuProps): ReactElemen
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isReportVisible, setIsReportVisible] = useState(false);
 
-  const actions: MenuAction[] = [];
+  const actions: SheetAction[] = [];
   if (isEnrolled && !isLocked) {
     actions.push({
       label: t('catalog.detail.browseCards'),
@@ -33,11 +32,13 @@ export function CourseMenu({ course, isEnrolled }: CourseMenuProps): ReactElemen
       onPress: () => navigation.navigate('CardBrowser', { courseId }),
     });
   }
-  actions.push({
-    label: t('reports.titles.course'),
-    icon: 'flag-outline',
-    onPress: () => setIsReportVisible(true),
-  });
+  if (ownerId !== userId) {
+    actions.push({
+      label: t('reports.titles.course'),
+      icon: 'flag-outline',
+      onPress: () => setIsReportVisible(true),
+    });
+  }
   if (ownerId !== null && ownerId !== userId) {
     actions.push(
       blockedAuthorIds.includes(ownerId)

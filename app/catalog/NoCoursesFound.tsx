@@ -6,6 +6,7 @@ import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useI18n } from '@/contexts/I18nContext';
 import { type CatalogFilters, EMPTY_CATALOG_FILTERS } from '@/domain/catalog/catalogQuery';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type NoCoursesFoundProps = { filters: CatalogFilters; onChange: (filters: CatalogFilters) => void };
 
@@ -14,6 +15,9 @@ export function NoCoursesFound({ filters, onChange }: NoCoursesFoundProps): Reac
   const navigation = useNavigation();
   const { searchText, langFrom, langTo } = filters;
   const clearedFilters = { ...EMPTY_CATALOG_FILTERS, searchText };
+  const hasOnlyLanguageFilters = shallow(filters, { ...EMPTY_CATALOG_FILTERS, langFrom, langTo });
+  const title = t(hasOnlyLanguageFilters ? 'catalog.empty.languageTitle' : 'catalog.empty.title');
+  useAnnouncement(title);
 
   const generateAction: ButtonAction = {
     label: t('catalog.empty.generate'),
@@ -24,11 +28,11 @@ export function NoCoursesFound({ filters, onChange }: NoCoursesFoundProps): Reac
     ? undefined
     : { label: t('catalog.filters.clear'), onPress: () => onChange(clearedFilters) };
 
-  if (shallow(filters, { ...EMPTY_CATALOG_FILTERS, langFrom, langTo })) {
+  if (hasOnlyLanguageFilters) {
     return (
       <EmptyState
         icon="sparkles"
-        title={t('catalog.empty.languageTitle')}
+        title={title}
         message={t('catalog.empty.languageMessage')}
         action={generateAction}
         secondaryAction={clearAction}
@@ -38,7 +42,7 @@ export function NoCoursesFound({ filters, onChange }: NoCoursesFoundProps): Reac
   return (
     <EmptyState
       icon="search"
-      title={t('catalog.empty.title')}
+      title={title}
       message={t('catalog.empty.message')}
       action={clearAction}
       secondaryAction={generateAction}

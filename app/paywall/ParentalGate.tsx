@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useI18n } from '@/contexts/I18nContext';
 import { createGateQuestion, isCorrectGateAnswer } from '@/domain/billing/parentalGate';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
   const { t } = useI18n();
@@ -20,6 +21,8 @@ export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
     first: question.firstFactor,
     second: question.secondFactor,
   });
+  // The question changes only after a wrong answer, and this announcement interrupts that of the field's error.
+  useChangeAnnouncement(`${t('paywall.gate.wrongAnswer')} ${questionText}`);
 
   function submitAnswer(): void {
     if (isAnswerEmpty) return;
@@ -38,9 +41,7 @@ export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
       <IconTile icon="people" size={64} />
       <PageHeading title={t('paywall.gate.title')} message={t('paywall.gate.message')} />
       <Card>
-        <AppText variant="heading" accessibilityLiveRegion="polite">
-          {questionText}
-        </AppText>
+        <AppText variant="heading">{questionText}</AppText>
         <TextField
           testID="gate-answer"
           label={questionText}

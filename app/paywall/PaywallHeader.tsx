@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaywallTrigger } from '@/app/navigation/routes';
+import { IconListItem } from '@/components/IconListItem';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
@@ -28,12 +28,9 @@ export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactEle
   return (
     <>
       <WaveCard>
-        <View style={styles.row}>
-          <Icon name="diamond" size={20} color="accent" />
-          <AppText variant="label" style={styles.label}>
-            {t('paywall.productName')}
-          </AppText>
-        </View>
+        <IconListItem icon="diamond">
+          <AppText variant="label">{t('paywall.productName')}</AppText>
+        </IconListItem>
         <View style={styles.heading}>
           <AppText accessibilityRole="header" variant="title">
             {t(`paywall.headings.${heading}.title`)}
@@ -43,10 +40,9 @@ export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactEle
       </WaveCard>
       <View style={styles.benefits}>
         {BENEFITS.map((benefit) => (
-          <View key={benefit} style={styles.row}>
-            <Icon name="checkmark-circle" color="accent" />
-            <AppText style={styles.label}>{t(`paywall.benefits.${benefit}`)}</AppText>
-          </View>
+          <IconListItem key={benefit} icon="checkmark-circle">
+            <AppText>{t(`paywall.benefits.${benefit}`)}</AppText>
+          </IconListItem>
         ))}
       </View>
     </>
@@ -56,6 +52,4 @@ export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactEle
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
   benefits: { gap: SPACING.sm, padding: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useI18n } from '@/contexts/I18nContext';
 
-import { ActionRow } from './ActionRow';
+import { ActionRow } from '@/components/ActionRow';
 import { useSignOut } from './useSignOut';
 
 export function AccountSection(): ReactElement {

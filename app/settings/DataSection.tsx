@@ -9,7 +9,7 @@ import { useAiConsent } from '@/hooks/useAiConsent';
 import { useExport } from '@/hooks/useExport';
 import { useProfile } from '@/hooks/useProfile';
 
-import { ActionRow } from './ActionRow';
+import { ActionRow } from '@/components/ActionRow';
 import { BlockedAuthorsRow } from './BlockedAuthorsRow';
 import { useCourseSizes } from './useCourseSizes';
 

@@ -34,6 +34,7 @@ export function SpeechRateRow(): ReactElement {
         <Slider
           testID="speech-rate-slider"
           accessibilityLabel={t('settings.speechRate.title')}
+          accessibilityValue={{ text: formatPercent(speechRate) }}
           minimumValue={MIN_SPEECH_RATE * STEPS_PER_UNIT}
           maximumValue={MAX_SPEECH_RATE * STEPS_PER_UNIT}
           step={1}

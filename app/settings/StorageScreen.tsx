@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { DownloadControl } from '@/components/catalog/DownloadControl';
-import { SeriesArtwork } from '@/components/catalog/SeriesArtwork';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 
+import { StorageRow } from './StorageRow';
 import { useCourseSizes } from './useCourseSizes';
 
 export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
@@ -36,38 +34,32 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   }
 
   return (
-    <Screen testID="storage-screen" title={t('settings.storage.title')}>
-      <WaveCard>
-        <View accessible>
-          <AppText variant="display">{formatByteSize(totalSizeBytes)}</AppText>
-          <AppText variant="captionStrong" color="textMuted">
-            {t('settings.storage.total')}
-          </AppText>
-        </View>
-      </WaveCard>
-      {courseSizes.map(({ course, sizeBytes }) => (
-        <ListGroup key={course.id}>
-          <ListRow
-            leading={<SeriesArtwork series={course.series} size={44} />}
-            title={course.title}
-            subtitle={t('common.cardCount', { count: course.cardCount })}
-            value={formatByteSize(sizeBytes)}
-            numberOfLines={2}
-          />
-          {course.kind === 'catalog' && (
-            <View style={styles.download}>
-              <DownloadControl course={course} />
+    <Screen testID="storage-screen" title={t('settings.storage.title')} isScrollable={false} isPadded={false}>
+      <ScreenList
+        data={courseSizes}
+        keyExtractor={({ course }) => course.id}
+        getItemType={({ course }) => course.kind}
+        renderItem={({ item }) => <StorageRow {...item} />}
+        ListHeaderComponent={
+          <WaveCard>
+            <View accessible>
+              <AppText variant="display">{formatByteSize(totalSizeBytes)}</AppText>
+              <AppText variant="captionStrong" color="textMuted">
+                {t('settings.storage.total')}
+              </AppText>
             </View>
-          )}
-        </ListGroup>
-      ))}
-      <AppText variant="caption" color="textMuted" align="center">
-        {t('settings.storage.hint')}
-      </AppText>
+          </WaveCard>
+        }
+        ListFooterComponent={
+          <AppText variant="caption" color="textMuted" align="center" style={styles.hint}>
+            {t('settings.storage.hint')}
+          </AppText>
+        }
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  download: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  hint: { paddingTop: SPACING.md },
 });

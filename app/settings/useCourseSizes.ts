@@ -2,8 +2,13 @@ import type { UserCourse } from '@/domain/course';
 import { useDownloads } from '@/hooks/useDownloads';
 import { useUserData } from '@/hooks/useUserData';
 
+export interface CourseSize {
+  readonly course: UserCourse;
+  readonly sizeBytes: number;
+}
+
 interface CourseSizes {
-  readonly courseSizes: readonly { course: UserCourse; sizeBytes: number }[];
+  readonly courseSizes: readonly CourseSize[];
   readonly totalSizeBytes: number;
 }
 

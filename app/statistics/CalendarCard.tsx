@@ -9,6 +9,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { loadCalendarWeeks, type StatisticsScope } from '@/data/statisticsQueries';
 import type { UserDatabase } from '@/data/userDatabase';
 import { getMonthStart } from '@/domain/statistics/calendar';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useWeekdayOrder } from '@/hooks/useWeekdayOrder';
 
 import { HeatMap } from './HeatMap';
@@ -21,6 +22,8 @@ export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement
   const firstActiveDate = useFirstActiveDate(today);
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(today, monthOffset);
+  const monthText = formatDate(monthStart, 'monthAndYear');
+  useChangeAnnouncement(monthText);
   const query = useCallback(
     (database: UserDatabase) => loadCalendarWeeks(database, { monthStart, firstWeekdayIndex, courseId }),
     [monthStart, firstWeekdayIndex, courseId],
@@ -36,7 +39,7 @@ export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
         <AppText accessibilityRole="header" variant="subheading" align="center" style={styles.month}>
-          {formatDate(monthStart, 'monthAndYear')}
+          {monthText}
         </AppText>
         <IconButton
           icon="chevron-forward"

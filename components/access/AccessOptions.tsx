@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
+import { ActionRow } from '@/components/ActionRow';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useBillingActions } from '@/hooks/useBillingActions';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -14,12 +13,10 @@ import { ListRow } from '@/components/ui/ListRow';
 /** The ways to get access without a new payment. */
 export function AccessOptions(): ReactElement {
   const { t } = useI18n();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { settings } = useServices();
   const { activeAction, restorePurchases } = useBillingActions();
   const isOnline = useIsOnline();
-  const isRestoring = activeAction === 'restore';
 
   return (
     <ListGroup>
@@ -31,12 +28,11 @@ export function AccessOptions(): ReactElement {
           onPress={() => navigation.navigate('AccessCode')}
         />
       )}
-      <ListRow
+      <ActionRow
         icon="refresh"
         title={t('access.restore')}
         subtitle={isOnline ? undefined : t('common.offline.title')}
-        aria-busy={isRestoring}
-        trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.accent} />}
+        isRunning={activeAction === 'restore'}
         isDisabled={activeAction !== null || !isOnline}
         onPress={restorePurchases}
       />

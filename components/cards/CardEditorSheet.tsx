@@ -21,14 +21,15 @@ type CardEditorSheetProps = {
   /** Null hides the sheet. It is read once, when the sheet opens. */
   target: CardEditorTarget | null;
   onClose: () => void;
-  onSaved?: () => void;
 };
 
-export function CardEditorSheet({ target, ...callbacks }: CardEditorSheetProps): ReactElement | null {
+export function CardEditorSheet({ target, onClose }: CardEditorSheetProps): ReactElement | null {
   const course = useUserCourse(target?.card ? target.card.courseId : target?.courseId);
   const sheet = useSheetTarget(target && course ? { target, course } : null);
   return (
-    sheet && <CardEditorForm key={sheet.key} isVisible={sheet.isVisible} {...sheet.target} {...callbacks} />
+    sheet && (
+      <CardEditorForm key={sheet.key} isVisible={sheet.isVisible} {...sheet.target} onClose={onClose} />
+    )
   );
 }
 
@@ -38,7 +39,7 @@ type CardEditorFormProps = CardEditorSheetProps & {
   isVisible: boolean;
 };
 
-function CardEditorForm({ target, course, isVisible, onClose, onSaved }: CardEditorFormProps): ReactElement {
+function CardEditorForm({ target, course, isVisible, onClose }: CardEditorFormProps): ReactElement {
   const { t } = useI18n();
   const { showToast } = useToast();
   const runDatabaseAction = useDatabaseAction();
@@ -61,7 +62,6 @@ function CardEditorForm({ target, course, isVisible, onClose, onSaved }: CardEdi
       ? t('courseEditor.card.saved')
       : t('courseEditor.card.addedTo', { title: course.title });
     showToast(message, { tone: 'success' });
-    onSaved?.();
     onClose();
   }
 

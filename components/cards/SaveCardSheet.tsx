@@ -20,11 +20,10 @@ type SaveCardSheetProps = {
   /** Null hides the sheet. It is read once, when the sheet opens. */
   request: SaveCardRequest | null;
   onClose: () => void;
-  onSaved?: () => void;
 };
 
 /** Asks for an own course, then shows the prefilled card. */
-export function SaveCardSheet({ request, onClose, onSaved }: SaveCardSheetProps): ReactElement | null {
+export function SaveCardSheet({ request, onClose }: SaveCardSheetProps): ReactElement | null {
   const sheet = useSheetTarget(request);
   const [courseId, setCourseId] = useState<string>();
   const course = useUserCourse(courseId);
@@ -52,7 +51,6 @@ export function SaveCardSheet({ request, onClose, onSaved }: SaveCardSheetProps)
             : null
         }
         onClose={closeEditor}
-        onSaved={onSaved}
       />
     </>
   );

@@ -63,7 +63,8 @@ export function DownloadControl({ course }: { course: CourseMetadata }): ReactEl
   return (
     <View testID={`download-state-${state}`} style={styles.control}>
       <View style={styles.row}>
-        <DownloadStatus download={download} entry={entry} hasUpdate={hasUpdate} />
+        {/* The key keeps a recycled list row from announcing another course's state as a change. */}
+        <DownloadStatus key={courseId} download={download} entry={entry} hasUpdate={hasUpdate} />
         <View style={styles.buttons}>
           {fetchAction && (
             <Button

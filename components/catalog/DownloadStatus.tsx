@@ -9,6 +9,7 @@ import type { CatalogEntry } from '@/domain/catalog/catalogEntry';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 type DownloadStatusProps = {
   download: Download;
@@ -39,7 +40,9 @@ export function DownloadStatus(props: DownloadStatusProps): ReactElement {
   const { t, formatByteSize, formatPercent } = useI18n();
   const { fontScale } = useWindowDimensions();
   const statusName = getStatusName(props);
+  const statusText = t(`downloads.states.${statusName}`);
   const flexBasis = fontScale * (download.errorCode ? MIN_WIDTH.withError : MIN_WIDTH.regular);
+  useChangeAnnouncement(statusText);
 
   function getDetail(): string {
     const size = formatByteSize(download.sizeBytes);
@@ -56,9 +59,7 @@ export function DownloadStatus(props: DownloadStatusProps): ReactElement {
     <View accessible style={[styles.status, { flexBasis }]}>
       <Icon {...STATUS_ICONS[statusName]} size={24} />
       <View style={styles.labels}>
-        <AppText variant="captionStrong" accessibilityLiveRegion="polite">
-          {t(`downloads.states.${statusName}`)}
-        </AppText>
+        <AppText variant="captionStrong">{statusText}</AppText>
         <AppText variant="caption" color="textMuted">
           {getDetail()}
         </AppText>

@@ -9,7 +9,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { checkPublishedCardCount } from '@/domain/catalog/publishing';
 import type { UserCourse } from '@/domain/course';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { usePublication } from '@/hooks/usePublication';
+import { usePublication } from './usePublication';
 
 import { describePublishRefusal } from './describePublishRefusal';
 import { PublishSheet } from './PublishSheet';

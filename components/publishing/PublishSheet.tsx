@@ -9,7 +9,7 @@ import { type PublishForm, publishFormSchema } from '@/domain/catalog/publishing
 import { MAX_DISPLAY_NAME_LENGTH } from '@/domain/user';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
-import type { Publication } from '@/hooks/usePublication';
+import type { Publication } from './usePublication';
 
 import { describePublishRefusal } from './describePublishRefusal';
 import { LevelPicker } from '@/components/pickers/LevelPicker';

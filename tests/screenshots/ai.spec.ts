@@ -6,27 +6,23 @@ import { installFakeVoices } from '@/tests/support/browser/installFakeVoices';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 
 import { captureScreen, t } from './captureScreen';
+import {
+  captureScrolledTo,
+  captureWithTestId,
+  captureWithText,
+  closeOverlay,
+  openTab,
+  pressButton,
+  suspendRequests,
+} from './pageActions';
 
-function pressButton(page, key) {
-  return page
-    .getByRole('button', { name: t(key), exact: true })
-    .last()
-    .click();
-}
-
-async function closeOverlay(page, key) {
-  await pressButton(page, key);
-  await expect(page.locator('[aria-modal]')).toHaveCount(0);
-}
-
-function waitForText(page, key) {
-  return expect(page.getByText(t(key), { exact: true }).last()).toBeVisible();
-}
+const USER_COLLECTION_QUERY = /users\/[^/]+:runQuery/;
+const MESSAGE_QUERY = /chatThreads\/[^/]+:runQuery/;
 
 async function openHub(page, options = {}) {
   await installFakeVoices(page);
   await openSignedInApp(page, { profile: CONSENTED_PROFILE, ...options });
-  await page.getByRole('tab', { name: t('shell.tabs.ai'), exact: true }).click();
+  await openTab(page, 'ai');
 }
 
 async function startConversation(page) {
@@ -34,21 +30,17 @@ async function startConversation(page) {
   await page.getByTestId('start-conversation').click();
 }
 
-/** Captures the screen while the call of `functionName` that `sendRequest` makes is held back. */
+/** Captures the screen while the call of `functionName` that `sendRequest` makes is pending. */
 async function captureWhilePending(page, functionName, name, sendRequest) {
-  let resolveRoute;
-  const heldRoute = new Promise((resolve) => (resolveRoute = resolve));
-  await page.route(`**/${functionName}`, resolveRoute, { times: 1 });
-  await sendRequest();
-  const route = await heldRoute;
+  const settleRequests = await suspendRequests(page, `**/${functionName}`);
+  await Promise.all([page.waitForRequest(`**/${functionName}`), sendRequest()]);
   await captureScreen(page, name);
-  await route.continue();
+  await settleRequests('continue');
 }
 
 async function captureOffline(page, name) {
   await page.context().setOffline(true);
-  await waitForText(page, 'ai.offline.message');
-  await captureScreen(page, name);
+  await captureWithText(page, 'ai.offline.message', name);
   await page.context().setOffline(false);
 }
 
@@ -58,8 +50,7 @@ test('hub, conversation and assistant', async ({ page, context }) => {
     profile: {},
     prepare: (account) => Promise.all([createKitchen(account), setAiUsage(account.userId, 'free', 0)]),
   });
-  await waitForText(page, 'ai.hub.noChats');
-  await captureScreen(page, 'ai-hub-empty');
+  await captureWithText(page, 'ai.hub.noChats', 'ai-hub-empty');
 
   await pressButton(page, 'ai.hub.startConversation');
   await page.getByRole('radio', { name: t('ai.conversation.ownScenario') }).click();
@@ -72,8 +63,7 @@ test('hub, conversation and assistant', async ({ page, context }) => {
   await captureScreen(page, 'ai-conversation-empty');
 
   await pressButton(page, 'ai.conversation.letAiStart');
-  await waitForText(page, 'ai.consent.title');
-  await captureScreen(page, 'ai-consent');
+  await captureWithText(page, 'ai.consent.title', 'ai-consent');
   await closeOverlay(page, 'ai.consent.accept');
   await expect(page.getByTestId('ai-reply')).toBeVisible();
   await captureWhilePending(page, 'aiRequest', 'ai-conversation-waiting', () =>
@@ -91,12 +81,10 @@ test('hub, conversation and assistant', async ({ page, context }) => {
   await captureScreen(page, 'ai-save-phrase');
   await closeOverlay(page, 'common.close');
   await pressButton(page, 'ai.recording.speak');
-  await expect(page.getByTestId('recording-timer')).toBeVisible();
-  await captureScreen(page, 'ai-conversation-recording');
+  await captureWithTestId(page, 'recording-timer', 'ai-conversation-recording');
   await pressButton(page, 'ai.recording.cancel');
   await submitText(page, '/fail');
-  await waitForText(page, 'ai.refusals.no_reply');
-  await captureScreen(page, 'ai-conversation-failed');
+  await captureWithText(page, 'ai.refusals.no_reply', 'ai-conversation-failed');
   await page.getByTestId('ai-input').clear();
   await captureOffline(page, 'ai-conversation-offline');
   await pressButton(page, 'common.back');
@@ -104,20 +92,48 @@ test('hub, conversation and assistant', async ({ page, context }) => {
   await page.getByTestId('open-assistant').click();
   await captureScreen(page, 'ai-assistant-empty');
   await pressButton(page, 'common.back');
-  await page.getByRole('tab').first().click();
+  await openTab(page, 'home');
   await pressButton(page, 'home.review.start');
   await pressButton(page, 'study.menu.askAssistant');
-  await expect(page.getByTestId('context-card')).toBeVisible();
-  await captureScreen(page, 'ai-assistant-card');
+  await captureWithTestId(page, 'context-card', 'ai-assistant-card');
   await sendChatMessage(page, t('ai.assistant.suggestions.examples'));
   await captureScreen(page, 'ai-assistant-answer');
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.close');
 
-  await page.getByRole('tab').last().click();
+  await openTab(page, 'ai');
   await expect(page.getByTestId('recent-thread')).toHaveCount(2);
   await captureScreen(page, 'ai-hub');
   await captureOffline(page, 'ai-hub-offline');
+});
+
+test('chat history while loading, after a failure and offline', async ({ page }) => {
+  await openHub(page);
+  await pressButton(page, 'ai.hub.startConversation');
+  await page.getByRole('radio', { name: t('ai.conversation.ownScenario') }).click();
+  await page
+    .getByLabel(t('ai.conversation.ownScenarioLabel'))
+    .fill(t('ai.conversation.ownScenarioPlaceholder'));
+  await page.getByTestId('start-conversation').click();
+  await sendChatMessage(page, 'Buenos días');
+
+  await page.reload();
+  const settleThreadQueries = await suspendRequests(page, USER_COLLECTION_QUERY);
+  await openTab(page, 'ai');
+  await captureScrolledTo(page, 'common.loading', 'ai-hub-loading');
+  await settleThreadQueries('abort');
+  await captureScrolledTo(page, 'ai.history.failed', 'ai-hub-failed');
+  await pressButton(page, 'common.retry');
+
+  const settleMessageQueries = await suspendRequests(page, MESSAGE_QUERY);
+  await page.getByTestId('recent-thread').click();
+  await captureWithTestId(page, 'conversation-screen', 'ai-history-loading');
+  await settleMessageQueries('abort');
+  await captureWithText(page, 'ai.history.failed', 'ai-history-failed');
+  await captureOffline(page, 'ai-history-offline');
+  await captureWithTestId(page, 'ai-reply', 'ai-history');
+  await pressButton(page, 'ai.chat.delete');
+  await captureWithText(page, 'ai.history.deleteMessage', 'ai-delete-chat');
 });
 
 test('right-to-left conversation at the fair-use limit', async ({ page }) => {
@@ -129,17 +145,14 @@ test('right-to-left conversation at the fair-use limit', async ({ page }) => {
   await sendChatMessage(page, 'صباح الخير!');
   await captureScreen(page, 'ai-conversation-arabic');
   await submitText(page, 'شكرًا');
-  await waitForText(page, 'ai.quota.fairUseTitle');
-  await captureScreen(page, 'ai-fair-use-limit');
+  await captureWithText(page, 'ai.quota.fairUseTitle', 'ai-fair-use-limit');
 });
 
 test('used-up free quota', async ({ page }) => {
   await openHub(page, { prepare: ({ userId }) => setAiUsage(userId, 'free', 10) });
-  await expect(page.getByTestId('ai-quota')).toBeVisible();
-  await captureScreen(page, 'ai-hub-quota-used');
+  await captureWithTestId(page, 'ai-quota', 'ai-hub-quota-used');
   await pressButton(page, 'ai.quota.upgrade');
-  await expect(page.getByTestId('paywall-screen')).toBeVisible();
-  await captureScreen(page, 'paywall-ai-quota');
+  await captureWithTestId(page, 'paywall-screen', 'paywall-ai-quota');
 });
 
 test('Japanese conversation and card generation', async ({ page }) => {
@@ -162,14 +175,15 @@ test('Japanese conversation and card generation', async ({ page }) => {
   );
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'ai-generate-review');
+  await page.getByTestId('add-generated-cards').click();
+  await captureWithText(page, 'courseEditor.picker.empty', 'ai-generate-choose-set');
 });
 
 test('translator', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);
   await openHub(page);
   await page.getByTestId('open-translator').click();
-  await waitForText(page, 'ai.translator.emptyTitle');
-  await captureScreen(page, 'ai-translator-empty');
+  await captureWithText(page, 'ai.translator.emptyTitle', 'ai-translator-empty');
 
   await holdMicrophone(page);
   await captureScreen(page, 'ai-translator-recording');
@@ -179,10 +193,14 @@ test('translator', async ({ page, context }) => {
   await expect(page.getByTestId('translation')).toHaveCount(2);
   await pressButton(page, 'ai.recording.speak');
   await captureScreen(page, 'ai-translator');
+  await pressButton(page, 'ai.recording.type');
+  await submitText(page, '/fail');
+  await captureWithText(page, 'ai.refusals.no_reply', 'ai-translator-failed');
+  await page.getByTestId('ai-input').clear();
+  await pressButton(page, 'ai.recording.speak');
   await captureOffline(page, 'ai-translator-offline');
 
   await context.clearPermissions();
   await page.getByTestId('hold-to-record').click({ delay: 200 });
-  await waitForText(page, 'ai.recording.denied');
-  await captureScreen(page, 'ai-translator-denied');
+  await captureWithText(page, 'ai.recording.denied', 'ai-translator-denied');
 });

@@ -4,6 +4,7 @@ import { buildPublisherCourses } from '@/content/buildPublisherCourses';
 import { PREVIEW_CARD_COUNT } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
 import { importCourse, importCourses } from '@/functions/src/catalog/importCourse';
+import { importCourseOnSale, prepareFreeUser, replaceIntro } from '@/tests/support/billing/accessFixtures';
 import { openCourseDetail } from '@/tests/support/browser/catalog';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 import { publishTestCourse } from '@/tests/support/catalog';
@@ -11,7 +12,19 @@ import { createStudiedCourse } from '@/tests/support/createStudiedCourse';
 import { server } from '@/tests/support/server';
 
 import { captureScreen, t } from './captureScreen';
+import {
+  captureScrolledTo,
+  captureWhenVisible,
+  captureWithTestId,
+  captureWithText,
+  closeOverlay,
+  openTab,
+  pressButton,
+  pressRow,
+  suspendRequests,
+} from './pageActions';
 
+const CATALOG_QUERY = /documents:runQuery/;
 const PROFILE = { nativeLang: 'en', targetLang: 'fr' };
 
 let frenchCourses;
@@ -28,31 +41,21 @@ function findCourse(series) {
   return frenchCourses.find(({ manifest }) => manifest.series === series);
 }
 
-function clickButton(page, key) {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
-
-async function captureWhenVisible(page, locator, name) {
-  await expect(locator.filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('catalog, filters and a locked course', async ({ page }) => {
   await openSignedInApp(page, {
     profile: PROFILE,
-    prepare: ({ userId }) =>
-      server.firestore.doc(`users/${userId}/entitlements/intro`).update({ endsAt: Date.now() - DAY_MS }),
+    prepare: ({ userId }) => replaceIntro(userId, { endsAt: Date.now() - DAY_MS }),
   });
-  await captureWhenVisible(page, page.getByTestId('recommended-course'), 'catalog-recommendation');
-  await page.getByRole('tab', { name: t('shell.tabs.catalog') }).click();
-  await captureWhenVisible(page, page.getByTestId('catalog-row'), 'catalog');
+  await captureWithTestId(page, 'recommended-course', 'catalog-recommendation');
+  await openTab(page, 'catalog');
+  await captureWithTestId(page, 'catalog-row', 'catalog');
 
   await page.getByTestId('filter-series').click();
   await captureWhenVisible(page, page.getByRole('radio'), 'catalog-series-filter');
   await page.getByRole('radio', { name: t('catalog.series.business') }).click();
   await expect(page.getByRole('radio')).toHaveCount(0);
-  await captureWhenVisible(page, page.getByText(t('catalog.empty.title')), 'catalog-no-results');
-  await clickButton(page, 'catalog.filters.clear');
+  await captureWithText(page, 'catalog.empty.title', 'catalog-no-results');
+  await pressButton(page, 'catalog.filters.clear');
 
   await openCourseDetail(page, findCourse('picture').manifest.title);
   for (let index = 0; index < PREVIEW_CARD_COUNT; index++) {
@@ -64,11 +67,46 @@ test('catalog, filters and a locked course', async ({ page }) => {
   await captureScreen(page, 'course-detail-locked');
 });
 
+test('a course on sale', async ({ page, context }) => {
+  const course = await importCourseOnSale({
+    title: 'Italian for Meetings',
+    series: 'business',
+    level: 'B2',
+    langFrom: 'en',
+    langTo: 'it',
+  });
+  await openSignedInApp(page, { profile: { targetLang: 'it' }, prepare: prepareFreeUser(course) });
+  await openCourseDetail(page, course.title);
+  await captureWithText(page, 'catalog.detail.buy', 'course-detail-on-sale');
+  await context.setOffline(true);
+  await captureWithText(page, 'catalog.offline', 'course-detail-offline');
+});
+
+test('a user course whose author is blocked, and its withdrawal', async ({ page }) => {
+  const course = await publishTestCourse({ title: 'At the harbour', langFrom: 'en', langTo: 'nl' });
+  await openSignedInApp(page, { profile: { targetLang: 'nl' } });
+  await openCourseDetail(page, course.title);
+  await page.getByTestId('course-detail-menu').click();
+  await captureWithText(page, 'catalog.blocking.block', 'course-detail-menu');
+  await pressRow(page, 'catalog.blocking.block');
+  await captureWithText(page, 'catalog.blocking.message', 'course-detail-block-author');
+  await closeOverlay(page, 'catalog.blocking.confirm');
+  await captureWithText(page, 'catalog.blocking.blockedNotice', 'course-detail-blocked');
+  await pressButton(page, 'common.back');
+  await captureScrolledTo(page, 'catalog.blocking.unblockAll', 'catalog-blocked-authors');
+  await pressButton(page, 'catalog.blocking.unblockAll');
+
+  await expect(page.getByTestId('catalog-screen').getByRole('progressbar')).toHaveCount(0);
+  await server.firestore.doc(`courses/${course.id}`).update({ published: false });
+  await page.getByTestId('catalog-row').click();
+  await captureWithText(page, 'catalog.detail.withdrawnTitle', 'course-detail-withdrawn');
+});
+
 test('download states', async ({ page }) => {
   const source = findCourse('abroad');
   await openSignedInApp(page, { profile: PROFILE });
   await openCourseDetail(page, source.manifest.title);
-  await captureWhenVisible(page, page.getByTestId('start-course'), 'course-detail');
+  await captureWithTestId(page, 'start-course', 'course-detail');
 
   let requestCount = 0;
   let dropConnection;
@@ -80,29 +118,34 @@ test('download states', async ({ page }) => {
   await expect.poll(() => requestCount).toBeGreaterThan(45);
   await captureScreen(page, 'course-detail-downloading');
   dropConnection();
-  await captureWhenVisible(page, page.getByTestId('retry-course'), 'course-detail-download-failed');
+  await captureWithTestId(page, 'retry-course', 'course-detail-download-failed');
 
   await page.unrouteAll();
   await page.getByTestId('retry-course').click();
-  await captureWhenVisible(page, page.getByTestId('download-state-ready'), 'course-detail-downloaded');
+  await captureWithTestId(page, 'download-state-ready', 'course-detail-downloaded');
 
   await importCourse(server, { ...source, cards: source.cards.slice(0, -1) });
-  await clickButton(page, 'common.back');
+  await pressButton(page, 'common.back');
   await page.getByTestId('catalog-row').click();
-  await captureWhenVisible(page, page.getByTestId('update-course'), 'course-detail-update');
+  await captureWithTestId(page, 'update-course', 'course-detail-update');
 
   await page.getByTestId('course-detail-menu').click();
-  await clickButton(page, 'reports.titles.course');
-  await clickButton(page, 'reports.categories.incorrect');
+  await pressButton(page, 'reports.titles.course');
+  await pressButton(page, 'reports.categories.incorrect');
   await captureScreen(page, 'report-course');
 });
 
-test('catalog without courses, and offline', async ({ page, context }) => {
+test('catalog while loading, after a failure, without courses and offline', async ({ page, context }) => {
   await openSignedInApp(page, { profile: { targetLang: 'sw' } });
-  await page.getByRole('tab', { name: t('shell.tabs.catalog') }).click();
-  await captureWhenVisible(page, page.getByText(t('catalog.empty.languageTitle')), 'catalog-empty-language');
+  const settleQueries = await suspendRequests(page, CATALOG_QUERY);
+  await openTab(page, 'catalog');
+  await captureWithTestId(page, 'catalog-screen', 'catalog-loading');
+  await settleQueries('abort');
+  await captureWithText(page, 'catalog.loadFailed', 'catalog-failed');
+  await pressButton(page, 'common.retry');
+  await captureWithText(page, 'catalog.empty.languageTitle', 'catalog-empty-language');
   await context.setOffline(true);
-  await captureWhenVisible(page, page.getByText(t('catalog.offline')), 'catalog-offline');
+  await captureWithText(page, 'catalog.offline', 'catalog-offline');
 });
 
 test('publishing', async ({ page }) => {
@@ -112,11 +155,11 @@ test('publishing', async ({ page }) => {
       await createStudiedCourse(user, { title: 'Everyday verbs', cardCount: 12 });
     },
   });
-  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+  await openTab(page, 'myCourses');
   await page.getByTestId('my-courses-screen').getByText('Kitchen').click();
   await page.getByTestId('publish-switch').click();
   await captureWhenVisible(page, page.getByRole('alert'), 'publish-blocked');
-  await clickButton(page, 'common.back');
+  await pressButton(page, 'common.back');
 
   await page.getByTestId('my-courses-screen').getByText('Everyday verbs').click();
   await page.getByTestId('publish-switch').click();

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { addDays, DAY_MS, getLocalDate } from '@/domain/localDate';
@@ -11,6 +11,7 @@ import { createSchedule } from '@/tests/support/syncFixtures';
 import { writeReviewHistory } from '@/tests/support/writeReviewHistory';
 
 import { captureScreen, t } from './captureScreen';
+import { captureScrolledTo, captureWithTestId, pressButton, pressRow } from './pageActions';
 
 const TODAY = getLocalDate(Date.now(), 'UTC');
 const HARD_WORDS = [
@@ -20,25 +21,6 @@ const HARD_WORDS = [
   ['hervir a fuego lento', 'to simmer'],
   ['el colador', 'strainer'],
 ];
-
-function clickButton(page, key) {
-  return page
-    .getByRole('button', { name: t(key) })
-    .last()
-    .click();
-}
-
-/** Scrolls the last element with the text of `key` to the top first. */
-async function captureFrom(page, key, name) {
-  const element = page.getByText(t(key), { exact: true }).last();
-  await element.evaluate((node) => node.scrollIntoView());
-  await captureScreen(page, name);
-}
-
-async function captureWithTestId(page, testId, name = testId) {
-  await expect(page.getByTestId(testId).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function createHistory(user) {
   const cards = createScheduledCards({ cardCount: 210, firstDueAt: Date.now() - DAY_MS, dayCount: 44 });
@@ -72,45 +54,46 @@ test('settings', async ({ page, context }) => {
       await createCourse(database, HARD_WORDS);
     },
   });
-  await clickButton(page, 'home.profile');
+  await pressButton(page, 'home.profile');
   await captureWithTestId(page, 'settings-screen', 'settings');
-  await captureFrom(page, 'settings.sections.sound', 'settings-preferences');
-  await captureFrom(page, 'settings.sections.account', 'settings-account');
+  await captureScrolledTo(page, 'settings.sections.sound', 'settings-preferences');
+  await captureScrolledTo(page, 'settings.sections.account', 'settings-account');
+  await captureScrolledTo(page, 'settings.sections.data', 'settings-data');
 
-  await clickButton(page, 'settings.storage.title');
+  await pressRow(page, 'settings.storage.title');
   await page.getByTestId('download-course').click();
   await captureWithTestId(page, 'download-state-ready', 'storage');
-  await clickButton(page, 'common.back');
-  await clickButton(page, 'settings.credits.title');
+  await pressButton(page, 'common.back');
+  await pressRow(page, 'settings.credits.title');
   await captureWithTestId(page, 'credits-screen', 'credits');
-  await clickButton(page, 'common.back');
+  await pressButton(page, 'common.back');
 
   await context.setOffline(true);
-  await clickButton(page, 'settings.dailyGoal');
+  await pressRow(page, 'settings.dailyGoal');
   await page.getByRole('radio', { name: t('onboarding.dailyGoal.intensive') }).click();
   await captureScreen(page, 'settings-daily-goal');
-  await clickButton(page, 'common.done');
+  await pressButton(page, 'common.done');
   await page.getByTestId('sign-out').click();
-  await captureFrom(page, 'settings.signOut.unsyncedTitle', 'settings-sign-out');
+  await captureScrolledTo(page, 'settings.signOut.unsyncedTitle', 'settings-sign-out');
 });
 
 test('statistics and storage of a new account', async ({ page }) => {
   await openSignedInApp(page);
-  await clickButton(page, 'home.profile');
-  await clickButton(page, 'statistics.title');
+  await pressButton(page, 'home.profile');
+  await pressRow(page, 'statistics.title');
   await captureWithTestId(page, 'statistics-screen', 'statistics-empty');
-  await clickButton(page, 'common.back');
-  await clickButton(page, 'settings.storage.title');
+  await pressButton(page, 'common.back');
+  await pressRow(page, 'settings.storage.title');
   await captureWithTestId(page, 'storage-screen', 'storage-empty');
 });
 
 test('reminders', async ({ page }) => {
   await openSignedInApp(page, { prepare: ({ database }) => createCourse(database, HARD_WORDS.slice(0, 2)) });
-  await clickButton(page, 'home.review.start');
+  await pressButton(page, 'home.review.start');
   await gradeCards(page, [4, 5]);
   await captureWithTestId(page, 'reminder-offer', 'reminders-offer');
-  await clickButton(page, 'reminders.offer.accept');
-  await clickButton(page, 'reminders.offer.customize');
+  await pressButton(page, 'reminders.offer.accept');
+  await pressButton(page, 'reminders.offer.customize');
   await page.getByRole('checkbox').last().click();
   await captureScreen(page, 'reminders');
 
@@ -120,8 +103,8 @@ test('reminders', async ({ page }) => {
 
   await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
   await page.reload();
-  await clickButton(page, 'home.profile');
-  await clickButton(page, 'reminders.title');
+  await pressButton(page, 'home.profile');
+  await pressRow(page, 'reminders.title');
   await captureWithTestId(page, 'reminders-screen', 'reminders-denied');
   await page.getByRole('switch', { name: t('reminders.toggle') }).click();
   await captureScreen(page, 'reminders-off');
@@ -131,12 +114,12 @@ test('statistics', async ({ page }) => {
   await openSignedInApp(page, { prepare: createHistory });
   await page.getByTestId('streak-card').click();
   await captureWithTestId(page, 'hardest-cards', 'statistics');
-  await clickButton(page, 'statistics.calendar.previous');
+  await pressButton(page, 'statistics.calendar.previous');
   await captureScreen(page, 'statistics-previous-month');
   await page.getByRole('slider', { name: t('statistics.reviews'), exact: true }).click();
-  await captureFrom(page, 'statistics.sections.activity', 'statistics-activity');
-  await captureFrom(page, 'statistics.retention.title', 'statistics-cards');
-  await captureFrom(page, 'statistics.hardest.title', 'statistics-hardest');
+  await captureScrolledTo(page, 'statistics.sections.activity', 'statistics-activity');
+  await captureScrolledTo(page, 'statistics.retention.title', 'statistics-cards');
+  await captureScrolledTo(page, 'statistics.hardest.title', 'statistics-hardest');
 });
 
 test('backlog plan', async ({ page }) => {
@@ -145,15 +128,15 @@ test('backlog plan', async ({ page }) => {
     prepare: ({ database }) => createCourse(database, cards, { title: 'Everyday verbs' }),
   });
   await captureWithTestId(page, 'backlog-offer');
-  await clickButton(page, 'backlog.offer.action');
-  await captureFrom(page, 'backlog.choose.start', 'backlog-choice');
-  await clickButton(page, 'backlog.choose.start');
+  await pressButton(page, 'backlog.offer.action');
+  await captureScrolledTo(page, 'backlog.choose.start', 'backlog-choice');
+  await pressButton(page, 'backlog.choose.start');
   await captureWithTestId(page, 'backlog-progress');
 
   await page.clock.setSystemTime(Date.now() + 9 * DAY_MS);
   await page.reload();
-  await clickButton(page, 'backlog.progress.view');
-  await captureFrom(page, 'backlog.progress.adjust', 'backlog-behind');
+  await pressButton(page, 'backlog.progress.view');
+  await captureScrolledTo(page, 'backlog.progress.adjust', 'backlog-behind');
 });
 
 test('completed backlog plan', async ({ page }) => {

@@ -12,6 +12,7 @@ import type { ChatInput } from '@/stores/ai/chatStore';
 import type { HistoryListStore } from '@/stores/ai/historyListStore';
 
 import { CorrectionNote } from './CorrectionNote';
+import { MessageListFallback } from './MessageListFallback';
 import { PendingTurn } from './PendingTurn';
 import type { WordTarget } from './PhrasePickerSheet';
 import { ReplyBubble } from './ReplyBubble';
@@ -64,6 +65,9 @@ export const MessageList = memo(function MessageList({
     );
   }
 
+  if (!list.isLoaded && list.items.length === 0 && !pendingInput) {
+    return <MessageListFallback hasLoadFailed={list.status === 'failed'} onRetry={list.loadFirstPage} />;
+  }
   return (
     <>
       {/* Inverted, so that the newest message stays in view when the keyboard opens or a page loads. */}

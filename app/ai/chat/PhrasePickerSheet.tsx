@@ -15,6 +15,7 @@ import type { Sentence } from '@/domain/ai/chat';
 import { createSelectionCard, isWordSelected, selectWord, toggleWord } from '@/domain/ai/wordSelection';
 import type { CardText } from '@/domain/card';
 import { getTextDirection } from '@/domain/languages';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 export interface WordTarget {
   readonly sentences: readonly Sentence[];
@@ -44,6 +45,7 @@ export function PhrasePickerSheet({
   const [range, setRange] = useState(selectWord(target.wordIndex));
   const sentence = target.sentences[sentenceIndex];
   const card = createSelectionCard(sentence, range);
+  useChangeAnnouncement(`${card.front}. ${card.back}`);
 
   function showSentence(index: number): void {
     setSentenceIndex(index);
@@ -57,7 +59,7 @@ export function PhrasePickerSheet({
       footer={<Button label={t('ai.words.add')} icon="bookmark-outline" onPress={() => onAdd(card)} />}
     >
       <Card style={styles.row}>
-        <View accessible aria-live="polite" style={styles.preview}>
+        <View accessible style={styles.preview}>
           <AppText testID="selected-phrase" variant="heading" lang={lang}>
             {card.front}
           </AppText>

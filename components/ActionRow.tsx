@@ -5,15 +5,19 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** A row that runs an action instead of opening a screen. It ignores presses while `isRunning`. */
-export function ActionRow({ isRunning, ...rowProps }: ListRowProps & { isRunning: boolean }): ReactElement {
+export function ActionRow({
+  isRunning,
+  isDisabled,
+  ...rowProps
+}: ListRowProps & { isRunning: boolean }): ReactElement {
   const { colors } = useTheme();
 
   return (
     <ListRow
       {...rowProps}
       aria-busy={isRunning}
-      isDisabled={isRunning}
-      trailing={isRunning && <ActivityIndicator color={colors.text} />}
+      isDisabled={isDisabled || isRunning}
+      trailing={isRunning && <ActivityIndicator aria-hidden color={colors.text} />}
     />
   );
 }

@@ -7,9 +7,8 @@ import {
   type PublishOutcome,
   unpublishCourseContract,
 } from '@/domain/catalog/publishing';
-
-import { type CatalogEntryResult, useCatalogEntry } from './useCatalogEntry';
-import { useUserData } from './useUserData';
+import { type CatalogEntryResult, useCatalogEntry } from '@/hooks/useCatalogEntry';
+import { useUserData } from '@/hooks/useUserData';
 
 export interface Publication extends CatalogEntryResult {
   /** Both actions reject if the server cannot be reached. */
