@@ -83,7 +83,7 @@ export class LocalState implements CheckpointServices {
   async commitChanges(changes: readonly Change[]): Promise<void> {
     await this.outbox.appendEntry(changes);
     await this.view.applyChanges(changes);
-    this.publisher.publishView(this.view, this.outbox.entryCount);
+    this.publisher.publishView(this.view, this.outbox.entryCount, changes);
   }
 
   /** Commits the checkpoint that `update` returns, then removes `answeredChanges`, which it must reflect. */

@@ -1,13 +1,14 @@
-import { isPlanOnSchedule, proposeBacklogPlans } from '@/domain/backlog/planning';
+import { isPlanOnSchedule, listPlanEndDates, proposeBacklogPlans } from '@/domain/backlog/planning';
 import type { BacklogState } from '@/domain/backlog/simulation';
 import { addReviewTotals, EMPTY_REVIEW_TOTALS, type ReviewTotals } from '@/domain/dailyStats';
-import { addDays, type LocalDate } from '@/domain/localDate';
+import { addDays, getDayStartTime, type LocalDate } from '@/domain/localDate';
 import { type BacklogPlan, isBacklogPlanActive } from '@/domain/user';
 import type { Clock } from '@/services/clock';
 
-import { listUnlockedItems } from './listUnlockedItems';
 import type { StudyOverview, UserDatabase, UserSnapshot } from './userDatabase';
 
+/** Of more cards than twice this, only an evenly spaced sample is decoded. */
+const MIN_SAMPLE_SIZE = 2000;
 const SPEED_SAMPLE_DAY_COUNT = 90;
 const DEFAULT_REVIEW_DURATION_MS = 8000;
 const MIN_SPEED_SAMPLE_REVIEW_COUNT = 20;
@@ -24,11 +25,6 @@ export interface BacklogProgress {
   readonly isOnSchedule: boolean;
 }
 
-interface Backlog extends BacklogState {
-  readonly totalDueCount: number;
-  readonly activePlan: BacklogPlan | null;
-}
-
 export function getActiveBacklogPlan(
   { profile }: UserSnapshot,
   { today }: StudyOverview,
@@ -37,17 +33,18 @@ export function getActiveBacklogPlan(
   return isBacklogPlanActive(plan, today.date) ? plan : null;
 }
 
-async function loadBacklog(database: UserDatabase, clock: Clock): Promise<Backlog> {
-  const items = await database.listReviewItems();
-  const overview = database.getStudyOverview(clock.getTime());
-  return {
-    items: listUnlockedItems(items, overview),
-    today: overview.today.date,
-    timeZone: clock.getTimeZone(),
-    reviewedTodayCount: overview.today.dueCount,
-    totalDueCount: overview.total.totalDueCount,
-    activePlan: getActiveBacklogPlan(database.getSnapshot(), overview),
-  };
+/** Loads the cards that fall due by the end of `endDate`. */
+async function loadBacklog(
+  database: UserDatabase,
+  { today }: StudyOverview,
+  endDate: LocalDate,
+  timeZone: string,
+): Promise<BacklogState> {
+  const maxDueAt = getDayStartTime(addDays(endDate, 1), timeZone) - 1;
+  const cards = await database.listScheduledCards({ maxDueAt });
+  const itemWeight = Math.max(1, Math.floor(cards.length / MIN_SAMPLE_SIZE));
+  const items = await database.getReviewItems(cards.filter((_, index) => index % itemWeight === 0));
+  return { items, itemWeight, today: today.date, timeZone, reviewedTodayCount: today.dueCount };
 }
 
 async function loadTotals(
@@ -60,8 +57,12 @@ async function loadTotals(
 }
 
 export async function loadBacklogProposals(database: UserDatabase, clock: Clock): Promise<BacklogProposals> {
-  const backlog = await loadBacklog(database, clock);
-  const { today, totalDueCount, activePlan } = backlog;
+  const overview = database.getStudyOverview(clock.getTime());
+  const today = overview.today.date;
+  const { totalDueCount } = overview.total;
+  const activePlan = getActiveBacklogPlan(database.getSnapshot(), overview);
+  const [lastEndDate] = listPlanEndDates(today, totalDueCount, activePlan).slice(-1);
+  const backlog = await loadBacklog(database, overview, lastEndDate, clock.getTimeZone());
   const { elapsedMs, reviewCount } = await loadTotals(
     database,
     addDays(today, -SPEED_SAMPLE_DAY_COUNT),
@@ -79,9 +80,10 @@ export async function loadBacklogProgress(
   database: UserDatabase,
   clock: Clock,
 ): Promise<BacklogProgress | null> {
-  const backlog = await loadBacklog(database, clock);
-  const { today, activePlan } = backlog;
+  const overview = database.getStudyOverview(clock.getTime());
+  const activePlan = getActiveBacklogPlan(database.getSnapshot(), overview);
   if (!activePlan) return null;
-  const { dueCount } = await loadTotals(database, activePlan.startDate, today);
+  const backlog = await loadBacklog(database, overview, activePlan.endDate, clock.getTimeZone());
+  const { dueCount } = await loadTotals(database, activePlan.startDate, backlog.today);
   return { reviewedCount: dueCount, isOnSchedule: isPlanOnSchedule(backlog, activePlan) };
 }

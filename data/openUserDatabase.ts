@@ -8,8 +8,10 @@ import { createCardOperations } from './operations/cardOperations';
 import { createCourseOperations } from './operations/courseOperations';
 import { createImportOperations } from './operations/importOperations';
 import { parseInput } from './operations/operationContext';
+import { createProgressQueries } from './operations/progressQueries';
 import { createQueryOperations } from './operations/queryOperations';
 import { createReviewOperations } from './operations/reviewOperations';
+import { createStudyQueueQueries } from './operations/studyQueueQueries';
 import { SyncRunner } from './sync/SyncRunner';
 import { SyncScheduler } from './sync/SyncScheduler';
 import type { UserDatabase } from './userDatabase';
@@ -47,6 +49,8 @@ export async function openUserDatabase(dependencies: UserDatabaseDependencies): 
     getSnapshot: () => state.publisher.snapshot,
     subscribe: (listener) => state.publisher.subscribe(listener),
     ...createQueryOperations(state),
+    ...createProgressQueries(state),
+    ...createStudyQueueQueries(state),
     ...createReviewOperations(context),
     ...createCourseOperations(context),
     ...createCardOperations(context),

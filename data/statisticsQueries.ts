@@ -1,5 +1,6 @@
 import type { Card } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';
+import { listDayBoundaries } from '@/domain/dayRange';
 import type { LocalDate } from '@/domain/localDate';
 import { findFirstActiveDate } from '@/domain/statistics/activeDates';
 import {
@@ -11,14 +12,14 @@ import {
 import { buildCalendarWeeks, type CalendarDay, getMonthEnd } from '@/domain/statistics/calendar';
 import {
   buildForecast,
-  countByMaturity,
   type Forecast,
+  FORECAST_DAY_COUNT,
   type MaturityCounts,
   selectHardestCards,
 } from '@/domain/statistics/cardStatistics';
 import type { Clock } from '@/services/clock';
 
-import { listUnlockedItems } from './listUnlockedItems';
+import { listMostLapsedCards } from './listMostLapsedCards';
 import type { UserDatabase } from './userDatabase';
 
 const HARDEST_CARD_COUNT = 5;
@@ -64,27 +65,30 @@ export async function loadCalendarWeeks(
   return buildCalendarWeeks(monthStart, firstWeekdayIndex, await database.listDailyStats(query));
 }
 
+async function loadHardestCards(database: UserDatabase, courseIds?: readonly string[]): Promise<HardCard[]> {
+  const candidates = await listMostLapsedCards(database, { courseIds, minLapses: 1 }, HARDEST_CARD_COUNT);
+  const hardestCards: HardCard[] = [];
+  for (const lapsedCard of selectHardestCards(
+    await database.getReviewItems(candidates),
+    HARDEST_CARD_COUNT,
+  )) {
+    const entry = await database.getCard(lapsedCard);
+    const course = database.getSnapshot().courses.find(({ id }) => id === lapsedCard.courseId);
+    if (course && entry) hardestCards.push({ card: entry.card, course, lapses: lapsedCard.schedule.lapses });
+  }
+  return hardestCards;
+}
+
 export async function loadCardStatistics(
   database: UserDatabase,
   { today, courseId }: StatisticsScope,
   clock: Clock,
 ): Promise<CardStatistics> {
-  const items = await database.listReviewItems(courseId);
-  const courses = database
-    .getSnapshot()
-    .courses.filter(({ id }) => courseId === undefined || id === courseId);
-  const cardCount = courses.reduce((sum, course) => sum + course.cardCount, 0);
-  const maturityCounts = countByMaturity(items, cardCount);
-
-  await clock.yieldToEventLoop();
-  const unlockedItems = listUnlockedItems(items, database.getStudyOverview(clock.getTime()));
-  const forecast = buildForecast(unlockedItems, today, clock.getTimeZone());
-
-  const hardestCards: HardCard[] = [];
-  for (const lapsedCard of selectHardestCards(unlockedItems, HARDEST_CARD_COUNT)) {
-    const course = courses.find(({ id }) => id === lapsedCard.courseId);
-    const entry = await database.getCard(lapsedCard);
-    if (course && entry) hardestCards.push({ card: entry.card, course, lapses: lapsedCard.schedule.lapses });
-  }
-  return { maturityCounts, forecast, hardestCards };
+  const courseIds = courseId === undefined ? undefined : [courseId];
+  const dayBoundaries = listDayBoundaries(today, FORECAST_DAY_COUNT, clock.getTimeZone());
+  return {
+    maturityCounts: await database.countCardsByMaturity(courseIds),
+    forecast: buildForecast(await database.countCardsDueBefore(dayBoundaries, courseIds)),
+    hardestCards: await loadHardestCards(database, courseIds),
+  };
 }

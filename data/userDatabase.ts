@@ -6,7 +6,8 @@ import type { LocalDate } from '@/domain/localDate';
 import type { ReviewItem, ReviewProgress } from '@/domain/reviewItem';
 import type { ReviewLog } from '@/domain/reviewLog';
 import type { Grade, Schedule } from '@/domain/scheduler';
-import type { StudyCounts, StudyQueueEntry } from '@/domain/studyQueue';
+import type { MaturityCounts } from '@/domain/statistics/cardStatistics';
+import type { DueCard, StudyCounts, StudyQueueEntry } from '@/domain/studyQueue';
 import type { ProfileFields, UserProfile } from '@/domain/user';
 
 import type { StorageErrorCode } from './userDatabaseError';
@@ -73,6 +74,19 @@ export interface StudyQueueOptions {
   readonly includeDueLaterToday?: boolean;
 }
 
+/** A card that has a schedule and is not suspended. */
+export interface ScheduledCard extends DueCard {
+  /** A count above 74 can be reported as 74. */
+  readonly lapses: number;
+}
+
+export interface ScheduledCardQuery {
+  /** Defaults to every course. */
+  readonly courseIds?: readonly string[];
+  readonly maxDueAt?: number;
+  readonly minLapses?: number;
+}
+
 export interface GradeInput extends CardReference {
   readonly grade: Grade;
   readonly elapsedMs: number;
@@ -129,6 +143,8 @@ export interface UserDatabase {
   getStudyOverview(now: number): StudyOverview;
 
   buildStudyQueue(options?: StudyQueueOptions): Promise<StudyQueueEntry[]>;
+  /** The first card of `buildStudyQueue`, found without building the queue. Null if the queue has no due card. */
+  findFirstDueCard(options?: StudyQueueOptions): Promise<CardReference | null>;
   /** Resolves to null if the card or its course no longer exists. */
   getCard(reference: CardReference): Promise<CardWithReviewItem | null>;
   gradeCard(input: GradeInput): Promise<ReviewReceipt>;
@@ -145,6 +161,8 @@ export interface UserDatabase {
 
   /** The cards of an own or catalog course, in order. Empty for an unknown course. Does not check access. */
   listCards(courseId: string): Promise<CardWithReviewItem[]>;
+  /** Like `listCards`, and much faster for a large course. */
+  listCardsWithoutItems(courseId: string): Promise<readonly Card[]>;
   addCard(courseId: string, text: CardTextInput): Promise<Card>;
   /** Writes only the fields that differ, so another device's edit of another field survives. */
   updateCard(reference: CardReference, changes: Partial<CardText>): Promise<void>;
@@ -161,6 +179,8 @@ export interface UserDatabase {
 
   /** Enrolls, or updates the enrollment's copy of `course`. */
   enrollInCourse(course: CourseMetadata): Promise<void>;
+  /** Updates the enrollment's copy of a course. Does nothing if the user has left the course. */
+  updateEnrollment(courseId: string, changes: Partial<CourseMetadata>): Promise<void>;
   /** Removes the course's cards from this device. Its progress returns with the next enrollment. */
   leaveCourse(courseId: string): Promise<void>;
   /** Adds a page to the stored version; a repeated page changes nothing. Rejects if another version is stored. */
@@ -171,8 +191,16 @@ export interface UserDatabase {
   updateProfile(changes: Partial<ProfileFields>): Promise<void>;
   /** The dates of the range that have a review, ascending. Reads only the months of the range. */
   listDailyStats(query: DailyStatsQuery): Promise<DailyStats[]>;
-  /** The items of existing cards, in no particular order, of one course or of all, locked ones included. */
-  listReviewItems(courseId?: string): Promise<ReviewItem[]>;
+  /** The items of all existing cards, in no particular order, locked courses included. Decodes every item. */
+  listReviewItems(): Promise<ReviewItem[]>;
+  /** Leaves out the cards that have no item. */
+  getReviewItems(references: readonly CardReference[]): Promise<ReviewItem[]>;
+  /** In no particular order. Locked courses are left out. */
+  listScheduledCards(query: ScheduledCardQuery): Promise<ScheduledCard[]>;
+  /** Resolves to a count for each of `times`. Locked courses are left out. */
+  countCardsDueBefore(times: readonly number[], courseIds?: readonly string[]): Promise<number[]>;
+  /** Locked courses are included. */
+  countCardsByMaturity(courseIds?: readonly string[]): Promise<MaturityCounts>;
   /** The logs that are not known to be on the server, undone ones excluded. */
   listQueuedLogs(): ReviewLog[];
 

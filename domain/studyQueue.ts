@@ -70,6 +70,10 @@ function selectNewCards(
     .map(({ card }) => card);
 }
 
+export function compareDueCards(first: DueCard, second: DueCard): number {
+  return first.dueAt - second.dueAt || (first.cardId < second.cardId ? -1 : 1);
+}
+
 /** Due cards, oldest first, then new cards. Each list of `newCardsByCourse` is in its course's order. */
 export function composeStudyQueue(
   dueCards: readonly DueCard[],
@@ -77,7 +81,7 @@ export function composeStudyQueue(
   allowance: DailyAllowance,
 ): StudyQueueEntry[] {
   const dueEntries = [...dueCards]
-    .sort((first, second) => first.dueAt - second.dueAt || (first.cardId < second.cardId ? -1 : 1))
+    .sort(compareDueCards)
     .slice(0, allowance.dueCount)
     .map(({ courseId, cardId }) => ({ courseId, cardId, isNew: false }));
   const newEntries = selectNewCards(newCardsByCourse, allowance.newCount).map((card) => ({

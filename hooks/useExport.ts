@@ -49,7 +49,7 @@ export function useExport(): ExportActions {
   async function shareCourse(courseId: string): Promise<void> {
     const course = database.getSnapshot().courses.find(({ id, kind }) => id === courseId && kind === 'own');
     if (!course?.cardCount) return showToast(t('export.noCards'), { tone: 'info' });
-    const cards = (await database.listCards(courseId)).map(({ card }) => card);
+    const cards = await database.listCardsWithoutItems(courseId);
     await sharing.shareFile(createCourseCsv(course.title, cards, clock));
   }
 

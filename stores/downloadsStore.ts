@@ -1,7 +1,7 @@
-import { shallow } from 'zustand/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { enrollWithFirstPage, updateEnrollment } from '@/data/downloads/courseText';
+import { enrollWithFirstPage } from '@/data/downloads/courseText';
 import { CourseTextLoader } from '@/data/downloads/CourseTextLoader';
 import { createDownloadContext, listEnrolledCourses } from '@/data/downloads/downloadContext';
 import { type Download, DownloadManager } from '@/data/downloads/DownloadManager';
@@ -88,7 +88,7 @@ export function createDownloadsStore(dependencies: UserStoreDependencies): Downl
       const entry = await services.catalog.getEntry(courseId);
       refreshTimesByCourseId.set(courseId, services.clock.getTime());
       get().cacheEntry(courseId, entry);
-      if (entry) await updateEnrollment(context, courseId, entry);
+      if (entry) await database.updateEnrollment(courseId, entry);
     },
 
     startCourse: (course) =>

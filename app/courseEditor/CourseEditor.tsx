@@ -38,8 +38,8 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
       : draftStore.getState().drafts.find((draft) => draft.courseId === courseId),
   );
   const { selection, selectCard, moveCard, endReordering } = useCardReordering(course);
-  const { cardsResult, entries, showMove } = useEditorCards(course, Boolean(openForm ?? selection));
-  const { listRef, scrollToRow } = useScrollToRow(entries);
+  const { cardsResult, cards, showMove } = useEditorCards(course, Boolean(openForm ?? selection));
+  const { listRef, scrollToRow } = useScrollToRow(cards);
 
   function moveAndScroll(cardId: string, targetIndex: number): void {
     showMove(cardId, targetIndex);
@@ -76,9 +76,9 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
     >
       <ScreenList
         ref={listRef}
-        data={entries}
-        keyExtractor={({ card }) => card.id}
-        renderItem={({ item: { card }, index }) => (
+        data={cards}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item: card, index }) => (
           <EditableCardRow
             card={card}
             course={course}
@@ -95,9 +95,7 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
           course.cardCount > 0 ? (
             <CourseOverview
               course={course}
-              onReorder={
-                !selection && entries && entries.length > 1 ? () => selectCard(entries[0].card, 0) : undefined
-              }
+              onReorder={!selection && cards && cards.length > 1 ? () => selectCard(cards[0], 0) : undefined}
             />
           ) : null
         }
@@ -129,7 +127,7 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
       />
       <EditorFormSheets
         course={course}
-        entries={entries}
+        cards={cards}
         openForm={openForm}
         onClose={() => setOpenForm(undefined)}
         onCardsAppended={scrollToRow}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { CardEditorSheet } from '@/components/cards/CardEditorSheet';
 import { CourseFormSheet } from '@/components/courses/CourseFormSheet';
 import { useUserStores } from '@/contexts/StoresContext';
-import type { CardWithReviewItem } from '@/data/userDatabase';
+import type { Card } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { DraftTarget } from '@/stores/draftStore';
@@ -16,7 +16,7 @@ export type EditorForm = Pick<DraftTarget, 'kind' | 'cardId'>;
 type EditorFormSheetsProps = {
   course: UserCourse;
   /** Undefined until the cards have loaded. */
-  entries: readonly CardWithReviewItem[] | undefined;
+  cards: readonly Card[] | undefined;
   openForm: EditorForm | undefined;
   onClose: () => void;
   /** Called when the user finishes adding cards after existing ones. */
@@ -25,15 +25,15 @@ type EditorFormSheetsProps = {
 
 export function EditorFormSheets({
   course,
-  entries,
+  cards,
   openForm,
   onClose,
   onCardsAppended,
 }: EditorFormSheetsProps): ReactElement {
   const { draftStore } = useUserStores();
   const cardId = openForm?.cardId;
-  const editedEntry = cardId === undefined ? undefined : entries?.find(({ card }) => card.id === cardId);
-  const isEditedCardDeleted = cardId !== undefined && entries !== undefined && !editedEntry;
+  const editedCard = cardId === undefined ? undefined : cards?.find((card) => card.id === cardId);
+  const isEditedCardDeleted = cardId !== undefined && cards !== undefined && !editedCard;
   const entrySheet = useSheetTarget(openForm?.kind === 'card' && cardId === undefined ? course : null);
 
   const abandonCardForm = useEffectEvent(() => {
@@ -53,7 +53,7 @@ export function EditorFormSheets({
   return (
     <>
       <CourseFormSheet target={openForm?.kind === 'course' ? course : null} onClose={onClose} />
-      <CardEditorSheet target={editedEntry ?? null} onClose={onClose} />
+      <CardEditorSheet target={editedCard ? { card: editedCard } : null} onClose={onClose} />
       {entrySheet && (
         <CardEntrySheet
           key={entrySheet.key}

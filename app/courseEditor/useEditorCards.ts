@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useUserStores } from '@/contexts/StoresContext';
-import type { CardWithReviewItem } from '@/data/userDatabase';
+import type { Card } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';
 import { type AsyncResult, useAsyncResult } from '@/hooks/useAsyncResult';
 import { useUserData } from '@/hooks/useUserData';
@@ -9,13 +9,13 @@ import { useUserData } from '@/hooks/useUserData';
 /** Listing more cards than this after every change would delay the user's next key press. */
 const MAX_EAGER_RELOAD_CARD_COUNT = 2000;
 
-type Entries = readonly CardWithReviewItem[];
+type Cards = readonly Card[];
 
 interface EditorCards {
-  readonly cardsResult: AsyncResult<Entries>;
+  readonly cardsResult: AsyncResult<Cards>;
   /** Undefined until the cards have loaded. */
-  readonly entries: Entries | undefined;
-  /** Reorders `entries` at once, until the next reload. */
+  readonly cards: Cards | undefined;
+  /** Reorders `cards` at once, until the next reload. */
   showMove(cardId: string, targetIndex: number): void;
 }
 
@@ -27,18 +27,18 @@ export function useEditorCards({ id: courseId, cardCount }: UserCourse, isEditin
   const isReloadDeferred = isEditing && cardCount > MAX_EAGER_RELOAD_CARD_COUNT;
   if (!isReloadDeferred && listedRevision !== latestRevision) setListedRevision(latestRevision);
 
-  const listCards = useCallback(() => database.listCards(courseId), [database, courseId]);
+  const listCards = useCallback(() => database.listCardsWithoutItems(courseId), [database, courseId]);
   const cardsResult = useAsyncResult(listCards, listedRevision);
-  const [moved, setMoved] = useState<{ source: Entries | undefined; entries: Entries } | null>(null);
-  const entries = moved && moved.source === cardsResult.data ? moved.entries : cardsResult.data;
+  const [moved, setMoved] = useState<{ source: Cards | undefined; cards: Cards } | null>(null);
+  const cards = moved && moved.source === cardsResult.data ? moved.cards : cardsResult.data;
 
   function showMove(cardId: string, targetIndex: number): void {
-    const sourceIndex = entries?.findIndex(({ card }) => card.id === cardId) ?? -1;
-    if (!entries || sourceIndex < 0) return;
-    const movedEntries = entries.slice();
-    movedEntries.splice(targetIndex, 0, ...movedEntries.splice(sourceIndex, 1));
-    setMoved({ source: cardsResult.data, entries: movedEntries });
+    const sourceIndex = cards?.findIndex((card) => card.id === cardId) ?? -1;
+    if (!cards || sourceIndex < 0) return;
+    const movedCards = cards.slice();
+    movedCards.splice(targetIndex, 0, ...movedCards.splice(sourceIndex, 1));
+    setMoved({ source: cardsResult.data, cards: movedCards });
   }
 
-  return { cardsResult, entries, showMove };
+  return { cardsResult, cards, showMove };
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { CHIP_SCROLL_PROPS } from '@/components/ui/ChipGroup';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserData } from '@/hooks/useUserData';
 
@@ -19,10 +20,14 @@ export function CourseFilter({ courseId, onChange }: CourseFilterProps): ReactEl
   ];
 
   return (
-    <ChipGroup isScrollable>
-      {options.map(({ id, title }) => (
-        <Chip key={id ?? ''} label={title} isSelected={id === courseId} onPress={() => onChange(id)} />
-      ))}
-    </ChipGroup>
+    <FlatList
+      {...CHIP_SCROLL_PROPS}
+      data={options}
+      keyExtractor={({ id }) => id ?? ''}
+      windowSize={5}
+      renderItem={({ item: { id, title } }) => (
+        <Chip label={title} isSelected={id === courseId} onPress={() => onChange(id)} />
+      )}
+    />
   );
 }

@@ -30,7 +30,7 @@ export function DuplicateWarning({
   const { clock } = useServices();
   const { database } = useUserStores();
   const loadIndex = useCallback(
-    async () => indexCardsByFront(await database.listCards(courseId), clock, editedCardId),
+    async () => indexCardsByFront(await database.listCardsWithoutItems(courseId), clock, editedCardId),
     [clock, courseId, database, editedCardId],
   );
   const { data: cardsByKey } = useAsyncResult(loadIndex);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { forEachSlice, getOrCreate } from '@/data/collections';
-import { type DatabaseStorage, type FileReference, parseStoredJson } from '@/data/DatabaseStorage';
+import { type FileReference, fileReferenceSchema, parseStoredJson } from '@/data/DatabaseStorage';
 import type { CardDocument, OwnCard } from '@/domain/sync/documents';
-import type { Clock } from '@/services/clock';
 
+import type { CheckpointServices } from './checkpoint';
 import { mergeSortedCards, sortLiveCards } from './mergeSortedCards';
 
 export const CARD_DIRECTORY = 'cards';
@@ -12,56 +12,70 @@ export const CARD_DIRECTORY = 'cards';
 const CARDS_PER_FILE = 500;
 const CARDS_PER_SLICE = 4000;
 
+export const cardLayoutSchema = z.object({
+  files: z.array(fileReferenceSchema).readonly(),
+  /** A line for each of `files`, with its card ids as JSON. Null if there is at most one file. */
+  indexFile: fileReferenceSchema.nullable(),
+  /** Tombstones excluded. */
+  cardCount: z.int().min(0),
+});
+
+type CardLayout = Readonly<z.infer<typeof cardLayoutSchema>>;
+/** The cards of one file, by id. */
+type CardChunk = ReadonlyMap<string, CardDocument>;
+
 // Validating every card would cost ten times the parse. The file's length is checked instead.
 const cardFileSchema = z.custom<CardDocument[]>(
   (value) => Array.isArray(value) && value.every((card) => typeof card?.id === 'string'),
 );
 
-interface LoadedCards {
-  /** The cards of each file, by id. */
-  readonly chunks: readonly ReadonlyMap<string, CardDocument>[];
-  readonly chunkIndexByCardId: ReadonlyMap<string, number>;
+function formatIndex(chunks: readonly CardChunk[]): string {
+  return chunks.map((chunk) => JSON.stringify([...chunk.keys()])).join('\n');
 }
 
 /** The cards and tombstones of one course, in files that are read on first use. Immutable. */
 export class CardTable {
-  private loadedCards: LoadedCards | null;
+  /** Whether every file has been read. */
+  isLoaded: boolean;
+  /** Has a gap for each file that has not been read. */
+  private chunks: CardChunk[] = [];
+  private chunkIndexByCardId = new Map<string, number>();
+  private indexLines: readonly string[] | null = null;
   private sortedCards: readonly OwnCard[] | null = null;
 
   constructor(
-    private readonly storage: DatabaseStorage,
-    private readonly clock: Clock,
-    readonly files: readonly FileReference[] = [],
-    /** Tombstones excluded. */
-    readonly cardCount: number = 0,
+    private readonly services: CheckpointServices,
+    readonly layout: CardLayout = { files: [], indexFile: null, cardCount: 0 },
   ) {
-    this.loadedCards = files.length === 0 ? { chunks: [], chunkIndexByCardId: new Map() } : null;
-  }
-
-  get isLoaded(): boolean {
-    return this.loadedCards !== null;
+    this.isLoaded = layout.files.length === 0;
   }
 
   async loadCards(): Promise<void> {
-    if (this.loadedCards) return;
-    const chunks: Map<string, CardDocument>[] = [];
-    const chunkIndexByCardId = new Map<string, number>();
-    for (const file of this.files) {
-      if (chunks.length > 0) await this.clock.yieldToEventLoop();
-      const chunk = new Map<string, CardDocument>();
-      for (const card of parseStoredJson(await this.storage.readFile(file), cardFileSchema, file.path)) {
-        chunk.set(card.id, card);
-        chunkIndexByCardId.set(card.id, chunks.length);
-      }
-      chunks.push(chunk);
+    if (this.isLoaded) return;
+    for (const index of this.layout.files.keys()) {
+      if (index > 0) await this.services.clock.yieldToEventLoop();
+      await this.loadChunk(index);
     }
-    this.loadedCards ??= { chunks, chunkIndexByCardId };
+    this.isLoaded = true;
+  }
+
+  /** Reads only the file that holds the card. */
+  async loadCard(cardId: string): Promise<CardDocument | undefined> {
+    const { indexFile } = this.layout;
+    if (!indexFile) {
+      await this.loadCards();
+    } else if (!this.isLoaded && !this.chunkIndexByCardId.has(cardId)) {
+      this.indexLines ??= (await this.services.storage.readFile(indexFile)).split('\n');
+      const quotedId = JSON.stringify(cardId);
+      const index = this.indexLines.findIndex((line) => line.includes(quotedId));
+      if (index >= 0) await this.loadChunk(index);
+    }
+    return this.findLoadedCard(cardId);
   }
 
   getCard(cardId: string): CardDocument | undefined {
-    const { chunks, chunkIndexByCardId } = this.getLoadedCards();
-    const chunkIndex = chunkIndexByCardId.get(cardId);
-    return chunkIndex === undefined ? undefined : chunks[chunkIndex].get(cardId);
+    this.assertLoaded();
+    return this.findLoadedCard(cardId);
   }
 
   hasLiveCard(cardId: string): boolean {
@@ -70,20 +84,26 @@ export class CardTable {
 
   /** In the course's order, without tombstones. */
   listCards(): readonly OwnCard[] {
-    this.sortedCards ??= sortLiveCards(this.getLoadedCards().chunks.flatMap((chunk) => [...chunk.values()]));
+    this.assertLoaded();
+    this.sortedCards ??= sortLiveCards(this.chunks.flatMap((chunk) => [...chunk.values()]));
     return this.sortedCards;
+  }
+
+  listFiles(): FileReference[] {
+    return this.layout.files.concat(this.layout.indexFile ?? []);
   }
 
   /** Writes the changed chunks to new files. The returned table becomes current when the metadata names them. */
   async writeCards(cards: readonly CardDocument[]): Promise<CardTable> {
+    const { storage, clock } = this.services;
     await this.loadCards();
     if (cards.length === 0) return this;
 
-    const chunks = [...this.getLoadedCards().chunks];
-    const chunkIndexByCardId = new Map(this.getLoadedCards().chunkIndexByCardId);
+    const chunks = [...this.chunks];
+    const chunkIndexByCardId = new Map(this.chunkIndexByCardId);
     const changedChunks = new Map<number, Map<string, CardDocument>>();
-    let cardCount = this.cardCount;
-    await forEachSlice(this.clock, cards, CARDS_PER_SLICE, (slice) => {
+    let { cardCount, indexFile } = this.layout;
+    await forEachSlice(clock, cards, CARDS_PER_SLICE, (slice) => {
       for (const card of slice) {
         const index = chunkIndexByCardId.get(card.id) ?? Math.floor(chunkIndexByCardId.size / CARDS_PER_FILE);
         const chunk = getOrCreate(changedChunks, index, () => new Map(chunks[index]));
@@ -93,21 +113,47 @@ export class CardTable {
       }
     });
 
-    const files = [...this.files];
+    const files = [...this.layout.files];
     for (const [index, chunk] of changedChunks) {
-      files[index] = await this.storage.createFile(CARD_DIRECTORY, JSON.stringify([...chunk.values()]));
-      await this.clock.yieldToEventLoop();
+      files[index] = await storage.createFile(CARD_DIRECTORY, JSON.stringify([...chunk.values()]));
+      await clock.yieldToEventLoop();
     }
-    const table = new CardTable(this.storage, this.clock, files, cardCount);
-    table.loadedCards = { chunks, chunkIndexByCardId };
+    if (files.length > 1 && chunkIndexByCardId.size > this.chunkIndexByCardId.size) {
+      indexFile = await storage.createFile(CARD_DIRECTORY, formatIndex(chunks));
+    }
+
+    const table = new CardTable(this.services, { files, indexFile, cardCount });
+    table.isLoaded = true;
+    table.chunks = chunks;
+    table.chunkIndexByCardId = chunkIndexByCardId;
     if (this.sortedCards) {
       table.sortedCards = mergeSortedCards(this.sortedCards, new Map(cards.map((card) => [card.id, card])));
     }
     return table;
   }
 
-  private getLoadedCards(): LoadedCards {
-    if (!this.loadedCards) throw new Error('loadCards must resolve before a CardTable is read');
-    return this.loadedCards;
+  private async loadChunk(index: number): Promise<void> {
+    if (this.chunks[index]) return;
+    const file = this.layout.files[index];
+    const chunk = new Map<string, CardDocument>();
+    for (const card of parseStoredJson(
+      await this.services.storage.readFile(file),
+      cardFileSchema,
+      file.path,
+    )) {
+      chunk.set(card.id, card);
+      this.chunkIndexByCardId.set(card.id, index);
+    }
+    // A concurrent call may have loaded the chunk, and its cards keep their identity.
+    this.chunks[index] ??= chunk;
+  }
+
+  private findLoadedCard(cardId: string): CardDocument | undefined {
+    const index = this.chunkIndexByCardId.get(cardId);
+    return index === undefined ? undefined : this.chunks[index].get(cardId);
+  }
+
+  private assertLoaded(): void {
+    if (!this.isLoaded) throw new Error('loadCards must resolve before a CardTable is read');
   }
 }

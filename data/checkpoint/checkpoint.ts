@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import { type DatabaseStorage, fileReferenceSchema, parseStoredJson } from '@/data/DatabaseStorage';
+import { type DatabaseStorage, parseStoredJson } from '@/data/DatabaseStorage';
 import { entitlementSchema } from '@/domain/entitlement';
 import { idSchema } from '@/domain/ids';
 import { INITIAL_PULL_POSITION, pullPositionSchema } from '@/domain/sync/contracts';
 import { courseDocumentSchema, enrollmentSchema, profileDocumentSchema } from '@/domain/sync/documents';
 import type { Clock } from '@/services/clock';
 
-import { CARD_DIRECTORY, CardTable } from './CardTable';
-import { ProgressTable } from './ProgressTable';
+import { CARD_DIRECTORY, cardLayoutSchema, CardTable } from './CardTable';
+import { loadProgressTables, removeOtherShards } from './ProgressTable';
 import { StatsTable } from './StatsTable';
+import type { StoredCourse } from './storedCourse';
 
 const METADATA_KEY = 'metadata';
 
@@ -27,25 +28,16 @@ const accountSchema = z.object({
 
 const metadataSchema = z.object({
   account: accountSchema,
-  shardCount: z.int().min(0),
   storedCourses: z.array(
     z.object({
       courseId: idSchema,
-      files: z.array(fileReferenceSchema).readonly(),
-      cardCount: z.int().min(0),
+      cardLayout: cardLayoutSchema,
+      shardCount: z.int().min(0),
       version: z.int().nullable(),
       hasOrphanItems: z.boolean(),
     }),
   ),
 });
-
-export interface StoredCourse {
-  readonly cards: CardTable;
-  /** Null for an own course. */
-  readonly version: number | null;
-  /** Whether some review item has no card here. The counts then need the cards to tell which items count. */
-  readonly hasOrphanItems: boolean;
-}
 
 export interface CheckpointServices {
   readonly storage: DatabaseStorage;
@@ -60,7 +52,6 @@ export interface CheckpointServices {
 export interface Checkpoint {
   readonly account: Readonly<z.infer<typeof accountSchema>>;
   readonly storedCourses: ReadonlyMap<string, StoredCourse>;
-  readonly progress: ProgressTable;
   readonly stats: StatsTable;
 }
 
@@ -78,26 +69,26 @@ export function createEmptyCheckpoint({ storage, clock }: CheckpointServices, de
       activeDayMasks: {},
     },
     storedCourses: new Map(),
-    progress: new ProgressTable(storage, clock),
     stats: new StatsTable(storage, clock),
   };
 }
 
 /** Resolves to null if nothing has been pulled yet. */
-export async function loadCheckpoint({ storage, clock }: CheckpointServices): Promise<Checkpoint | null> {
+export async function loadCheckpoint(services: CheckpointServices): Promise<Checkpoint | null> {
+  const { storage, clock } = services;
   const [text] = await storage.readValues([METADATA_KEY]);
   if (text === null) return null;
 
-  const { account, shardCount, storedCourses } = parseStoredJson(text, metadataSchema, METADATA_KEY);
+  const { account, storedCourses } = parseStoredJson(text, metadataSchema, METADATA_KEY);
+  const tables = await loadProgressTables(storage, storedCourses);
   return {
     account,
     storedCourses: new Map(
-      storedCourses.map(({ courseId, files, cardCount, version, hasOrphanItems }) => [
+      storedCourses.map(({ courseId, cardLayout, version, hasOrphanItems }, index) => [
         courseId,
-        { cards: new CardTable(storage, clock, files, cardCount), version, hasOrphanItems },
+        { cards: new CardTable(services, cardLayout), progress: tables[index], version, hasOrphanItems },
       ]),
     ),
-    progress: await ProgressTable.loadTable(storage, clock, shardCount),
     stats: new StatsTable(storage, clock, Object.keys(account.activeDayMasks)),
   };
 }
@@ -105,14 +96,15 @@ export async function loadCheckpoint({ storage, clock }: CheckpointServices): Pr
 export function commitCheckpoint(storage: DatabaseStorage, checkpoint: Checkpoint): Promise<void> {
   const metadata: z.infer<typeof metadataSchema> = {
     account: checkpoint.account,
-    shardCount: checkpoint.progress.shardCount,
-    storedCourses: [...checkpoint.storedCourses].map(([courseId, { cards, version, hasOrphanItems }]) => ({
-      courseId,
-      files: cards.files,
-      cardCount: cards.cardCount,
-      version,
-      hasOrphanItems,
-    })),
+    storedCourses: [...checkpoint.storedCourses.values()].map(
+      ({ cards, progress, version, hasOrphanItems }) => ({
+        courseId: progress.courseId,
+        cardLayout: cards.layout,
+        shardCount: progress.shardCount,
+        version,
+        hasOrphanItems,
+      }),
+    ),
   };
   return storage.writeValue(METADATA_KEY, JSON.stringify(metadata));
 }
@@ -123,13 +115,22 @@ export async function removeReplacedData(
   previous: Checkpoint,
   current: Checkpoint,
 ): Promise<void> {
-  if (current.progress !== previous.progress) await current.progress.removeOtherTables();
+  const previousCourses = [...previous.storedCourses.values()];
+  const courses = [...current.storedCourses.values()];
+  const hasChanged = (getValue: (course: StoredCourse) => unknown): boolean =>
+    courses.length !== previousCourses.length ||
+    courses.some((course, index) => getValue(course) !== getValue(previousCourses[index]));
 
-  const [previousFiles, currentFiles] = [previous, current].map(({ storedCourses }) =>
-    [...storedCourses.values()].flatMap((course) => course.cards.files),
-  );
-  const hasSameFiles =
-    previousFiles.length === currentFiles.length &&
-    previousFiles.every((file, index) => file === currentFiles[index]);
-  if (!hasSameFiles) await storage.deleteUnreferencedFiles(CARD_DIRECTORY, currentFiles);
+  if (hasChanged(({ progress }) => `${progress.courseId}/${progress.shardCount}`)) {
+    await removeOtherShards(
+      storage,
+      courses.map((course) => course.progress),
+    );
+  }
+  if (hasChanged((course) => course.cards)) {
+    await storage.deleteUnreferencedFiles(
+      CARD_DIRECTORY,
+      courses.flatMap((course) => course.cards.listFiles()),
+    );
+  }
 }

@@ -4,23 +4,36 @@ import type { CardDocument } from '@/domain/sync/documents';
 
 import { CardTable } from './CardTable';
 import type { Checkpoint, CheckpointServices } from './checkpoint';
-import { detectOrphanItems } from './orphanItems';
+import { detectOrphanItems, getStoredCourse, type StoredCourse } from './storedCourse';
 
-export function removeCatalogCards(checkpoint: Checkpoint, courseId: string): Checkpoint {
-  const storedCourses = new Map(checkpoint.storedCourses);
-  storedCourses.delete(courseId);
-  return { ...checkpoint, storedCourses };
+function replaceStoredCourse(checkpoint: Checkpoint, courseId: string, course: StoredCourse): Checkpoint {
+  return { ...checkpoint, storedCourses: new Map(checkpoint.storedCourses).set(courseId, course) };
+}
+
+/** The course keeps its progress. */
+export function removeCatalogCards(
+  services: CheckpointServices,
+  checkpoint: Checkpoint,
+  courseId: string,
+): Checkpoint {
+  const { progress } = getStoredCourse(services, checkpoint, courseId);
+  return replaceStoredCourse(checkpoint, courseId, {
+    cards: new CardTable(services),
+    progress,
+    version: null,
+    hasOrphanItems: progress.itemCount > 0,
+  });
 }
 
 /** Adds `content` to the course's stored cards, and returns the checkpoint to commit. */
 export async function storeCatalogCards(
-  { storage, clock }: CheckpointServices,
+  services: CheckpointServices,
   checkpoint: Checkpoint,
   content: CatalogCards,
 ): Promise<Checkpoint> {
   const { courseId, version } = content;
-  const storedCourse = checkpoint.storedCourses.get(courseId);
-  const storedVersion = storedCourse?.version ?? version;
+  const storedCourse = getStoredCourse(services, checkpoint, courseId);
+  const storedVersion = storedCourse.version ?? version;
   if (storedVersion !== version) {
     throw new UserDatabaseError(
       'invalid_input',
@@ -35,8 +48,8 @@ export async function storeCatalogCards(
     updatedAt: 0,
     fieldStamps: {},
   }));
-  const cards = await (storedCourse?.cards ?? new CardTable(storage, clock)).writeCards(documents);
-  const hasOrphanItems = await detectOrphanItems(clock, checkpoint.progress.listSections(courseId), cards);
-  const storedCourses = new Map(checkpoint.storedCourses).set(courseId, { cards, version, hasOrphanItems });
-  return { ...checkpoint, storedCourses };
+  const { progress } = storedCourse;
+  const cards = await storedCourse.cards.writeCards(documents);
+  const hasOrphanItems = await detectOrphanItems(services.clock, progress, cards);
+  return replaceStoredCourse(checkpoint, courseId, { cards, progress, version, hasOrphanItems });
 }

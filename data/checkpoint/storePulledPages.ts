@@ -3,11 +3,13 @@ import type { ReviewItem } from '@/domain/reviewItem';
 import type { PullResponse } from '@/domain/sync/contracts';
 import type { CardDocument } from '@/domain/sync/documents';
 
-import { CardTable } from './CardTable';
 import type { Checkpoint, CheckpointServices } from './checkpoint';
-import { detectOrphanItems } from './orphanItems';
-import type { ItemUpdate } from './progressShard';
-import { toItemUpdate } from './ProgressTable';
+import { detectOrphanItems, getStoredCourse, type StoredCourse } from './storedCourse';
+
+interface PulledCourseData {
+  readonly pulledCards: readonly CardDocument[];
+  readonly pulledItems: readonly ReviewItem[];
+}
 
 function upsertDocuments<Document>(
   current: readonly Document[],
@@ -17,26 +19,33 @@ function upsertDocuments<Document>(
   return [...new Map([...current, ...pulled].map((document) => [getId(document), document])).values()];
 }
 
-/** An item goes with its card's tombstone, whichever of the two arrives first. */
-function listItemUpdates(
-  table: CardTable,
-  pulledCards: readonly CardDocument[],
-  pulledItems: readonly ReviewItem[],
-): ItemUpdate[] {
-  return [
-    ...pulledItems.filter((item) => !table.getCard(item.cardId)?.isDeleted).map(toItemUpdate),
-    ...pulledCards
-      .filter((card) => card.isDeleted)
-      .map(({ id, courseId }) => ({ courseId, cardId: id, item: null })),
-  ];
+async function storeCourseData(
+  services: CheckpointServices,
+  previous: StoredCourse,
+  { pulledCards, pulledItems }: PulledCourseData,
+  accountItemCount: number,
+): Promise<StoredCourse> {
+  const cards = await previous.cards.writeCards(pulledCards);
+
+  // An item goes with its card's tombstone, whichever of the two arrives first.
+  const items = pulledItems.filter((item) => !cards.getCard(item.cardId)?.isDeleted);
+  const updates = new Map<string, ReviewItem | null>(items.map((item) => [item.cardId, item]));
+  for (const card of pulledCards) if (card.isDeleted) updates.set(card.id, null);
+  const progress = await previous.progress.writeUpdates(services, updates, accountItemCount);
+
+  // If the course had no orphan, only a pulled item can be one.
+  const hasOrphanItems = previous.hasOrphanItems
+    ? await detectOrphanItems(services.clock, progress, cards)
+    : items.some((item) => !cards.hasLiveCard(item.cardId));
+  return { cards, progress, version: previous.version, hasOrphanItems };
 }
 
 async function storeCardsAndItems(
-  { storage, clock }: CheckpointServices,
+  services: CheckpointServices,
   checkpoint: Checkpoint,
   pages: readonly PullResponse[],
   deletedCourseIds: readonly string[],
-): Promise<Pick<Checkpoint, 'storedCourses' | 'progress'>> {
+): Promise<Checkpoint['storedCourses']> {
   const cardsByCourseId = groupItems(
     pages.flatMap((page) => page.documents.cards),
     (card) => card.courseId,
@@ -52,29 +61,18 @@ async function storeCardsAndItems(
     storedCourses.delete(courseId);
   }
 
-  const changedCourses = [];
+  const accountItemCount =
+    [...storedCourses.values()].reduce((sum, course) => sum + course.progress.itemCount, 0) +
+    pages.reduce((sum, page) => sum + page.documents.reviewItems.length, 0);
   for (const courseId of courseIds) {
-    const pulledCards = cardsByCourseId.get(courseId) ?? [];
-    const cards = await (storedCourses.get(courseId)?.cards ?? new CardTable(storage, clock)).writeCards(
-      pulledCards,
-    );
-    const updates = listItemUpdates(cards, pulledCards, itemsByCourseId.get(courseId) ?? []);
-    changedCourses.push({ courseId, cards, updates });
+    const previous = getStoredCourse(services, checkpoint, courseId);
+    const pulledData = {
+      pulledCards: cardsByCourseId.get(courseId) ?? [],
+      pulledItems: itemsByCourseId.get(courseId) ?? [],
+    };
+    storedCourses.set(courseId, await storeCourseData(services, previous, pulledData, accountItemCount));
   }
-
-  const itemUpdates = changedCourses.flatMap((course) => course.updates);
-  const progress = await checkpoint.progress.writeUpdates(itemUpdates, deletedCourseIds);
-
-  for (const { courseId, cards, updates } of changedCourses) {
-    const previous = storedCourses.get(courseId);
-    // If the course had no orphan, only a pulled item can be one.
-    const hasOrphanItems =
-      previous?.hasOrphanItems === false
-        ? updates.some(({ cardId, item }) => item !== null && !cards.hasLiveCard(cardId))
-        : await detectOrphanItems(clock, progress.listSections(courseId), cards);
-    storedCourses.set(courseId, { cards, version: previous?.version ?? null, hasOrphanItems });
-  }
-  return { storedCourses, progress };
+  return storedCourses;
 }
 
 /** Writes the documents of consecutive `pages`, and returns the checkpoint to commit. */
@@ -89,7 +87,7 @@ export async function storePulledPages(
   const courses = upsertDocuments(account.courses, pulledCourses, (course) => course.id);
   const deletedCourseIds = courses.filter((course) => course.isDeleted).map((course) => course.id);
 
-  const { storedCourses, progress } = await storeCardsAndItems(services, checkpoint, pages, deletedCourseIds);
+  const storedCourses = await storeCardsAndItems(services, checkpoint, pages, deletedCourseIds);
   const writtenMasks = await stats.writeStats(pages.flatMap((page) => page.documents.dailyReviewStats));
 
   const { position, serverTime, profile, entitlements } = pages[pages.length - 1];
@@ -110,7 +108,6 @@ export async function storePulledPages(
       activeDayMasks: { ...account.activeDayMasks, ...writtenMasks },
     },
     storedCourses,
-    progress,
     stats,
   };
 }

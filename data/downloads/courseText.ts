@@ -6,23 +6,13 @@ import type { CoursePages } from './CoursePageClient';
 import { type DownloadContext, findEnrolledCourse } from './downloadContext';
 import { awaitUnlessAborted } from './downloadError';
 
-/** Updates the enrollment's copy of a course. Does nothing if the user has left the course. */
-export async function updateEnrollment(
-  context: DownloadContext,
-  courseId: string,
-  changes: Partial<CourseMetadata>,
-): Promise<void> {
-  const course = findEnrolledCourse(context, courseId);
-  if (course) await context.database.enrollInCourse(toCourseMetadata({ ...course, ...changes }));
-}
-
 /** Makes `pages`, which must hold a whole version, the device's copy of the course in one step. */
 export async function installCards(context: DownloadContext, pages: CoursePages): Promise<void> {
   const course = findEnrolledCourse(context, pages.courseId);
   if (course && (course.storedVersion !== pages.version || course.storedCardCount !== pages.cardCount)) {
     await context.database.replaceCatalogCards(pages);
   }
-  await updateEnrollment(context, pages.courseId, pages);
+  await context.database.updateEnrollment(pages.courseId, pages);
 }
 
 /** Enrolls once the first page has arrived, so that a failure leaves no course without cards. */
@@ -60,7 +50,7 @@ async function appendMissingPages(
     pageIndex += pageLimit;
   } while (pageIndex < pages.pageCount);
 
-  await updateEnrollment(context, course.id, pages);
+  await context.database.updateEnrollment(course.id, pages);
   return true;
 }
 

@@ -87,8 +87,8 @@ export async function finalizeDownload(
   courseId: string,
   downloadedVersion: number,
 ): Promise<number> {
-  const cards = await context.database.listCards(courseId);
-  const usedMediaIds = new Set(cards.flatMap(({ card }) => listMediaIds(card)));
+  const cards = await context.database.listCardsWithoutItems(courseId);
+  const usedMediaIds = new Set(cards.flatMap(listMediaIds));
   let sizeBytes = findEnrolledCourse(context, courseId)?.storedSizeBytes ?? 0;
   for (const file of await listMediaFiles(context, courseId)) {
     if (usedMediaIds.has(file.name)) sizeBytes += file.sizeBytes;

@@ -22,7 +22,7 @@ async function writeDeviceData(writer: JsonObjectWriter, database: UserDatabase)
   await writer.writeArray('courses', (appendItems) => appendItems(courses));
   await writer.writeArray('cards', async (appendItems) => {
     for (const course of courses.filter(({ kind }) => kind === 'own')) {
-      await appendItems((await database.listCards(course.id)).map(({ card }) => card));
+      await appendItems(await database.listCardsWithoutItems(course.id));
     }
   });
   await writer.writeArray('reviewItems', async (appendItems) =>

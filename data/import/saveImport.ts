@@ -28,7 +28,7 @@ async function omitExistingTexts(
   task: ImportTask,
 ): Promise<PreviewCard[]> {
   const existingKeys = new Set<string>();
-  for (const { card } of await database.listCards(courseId)) {
+  for (const card of await database.listCardsWithoutItems(courseId)) {
     existingKeys.add(getTextKey(card));
     if (task.isYieldDue()) await task.yieldIfDue('saving', 0);
   }

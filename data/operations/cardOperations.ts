@@ -45,7 +45,7 @@ export function createCardOperations({ state, commitChanges }: OperationContext)
 
     updateCard: ({ courseId, cardId }, changes) =>
       state.runExclusive(async (view) => {
-        const card = requireCard(await loadOwnCourseView(view, courseId), cardId);
+        const card = await requireCard(await loadOwnCourseView(view, courseId), cardId);
         await commitChanges(listCardChanges(card, changes, clock.getTime()));
       }),
 
@@ -59,13 +59,13 @@ export function createCardOperations({ state, commitChanges }: OperationContext)
     moveCard: ({ courseId, cardId }, targetIndex) =>
       state.runExclusive(async (view) => {
         const courseView = await loadOwnCourseView(view, courseId);
-        requireCard(courseView, cardId);
+        await requireCard(courseView, cardId);
         const now = clock.getTime();
-        await commitChanges(
-          getMovePositions(courseView.listCards(), cardId, targetIndex).flatMap(({ id, position }) =>
-            listCardChanges(requireCard(courseView, id), { position }, now),
-          ),
-        );
+        const changes: Change[] = [];
+        for (const { id, position } of getMovePositions(courseView.listCards(), cardId, targetIndex)) {
+          changes.push(...listCardChanges(await requireCard(courseView, id), { position }, now));
+        }
+        await commitChanges(changes);
       }),
   };
 }

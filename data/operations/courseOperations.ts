@@ -15,6 +15,7 @@ type CourseOperations = Pick<
   | 'deleteCourse'
   | 'setCourseReversed'
   | 'enrollInCourse'
+  | 'updateEnrollment'
   | 'leaveCourse'
   | 'appendCatalogCards'
   | 'replaceCatalogCards'
@@ -100,6 +101,14 @@ export function createCourseOperations({ state, commitChanges }: OperationContex
         return commitChanges([{ type: 'updateEnrollment', enrollment, fields, stamp: now }]);
       }),
 
+    updateEnrollment: (courseId, changes) =>
+      state.runExclusive(async (view) => {
+        const enrollment = view.enrollments.get(courseId);
+        if (!enrollment?.isActive) return;
+        const course = parseInput(courseMetadataSchema, { ...enrollment.course, ...changes });
+        await commitChanges(listEnrollmentChanges(enrollment, { course }, clock.getTime()));
+      }),
+
     async leaveCourse(courseId) {
       await state.runExclusive((view) => {
         const enrollment = view.enrollments.get(courseId);
@@ -109,7 +118,7 @@ export function createCourseOperations({ state, commitChanges }: OperationContex
       });
       // The user has left either way, so a failure here only leaves unused files.
       await state
-        .updateCheckpoint((checkpoint) => removeCatalogCards(checkpoint, courseId))
+        .updateCheckpoint((checkpoint) => removeCatalogCards(state, checkpoint, courseId))
         .catch((error: unknown) => console.warn(`Could not remove the cards of course ${courseId}`, error));
     },
 
@@ -122,7 +131,7 @@ export function createCourseOperations({ state, commitChanges }: OperationContex
     replaceCatalogCards: (content) =>
       state.updateCheckpoint((checkpoint) => {
         validateCatalogCards(content);
-        return storeCatalogCards(state, removeCatalogCards(checkpoint, content.courseId), content);
+        return storeCatalogCards(state, removeCatalogCards(state, checkpoint, content.courseId), content);
       }),
   };
 }

@@ -9,10 +9,10 @@ import type { Change, ChangeOfType } from '@/domain/sync/changes';
 import type { Clock } from '@/services/clock';
 
 import { checkCardLimit, toCardText } from './cardOperations';
+import { deriveImportedCardId } from './deriveImportedCardId';
 import { loadOwnCourseView, type OperationContext } from './operationContext';
 
-/** Hashing is the slowest step of an import. */
-const IDS_PER_SLICE = 100;
+const IDS_PER_SLICE = 400;
 const CARDS_PER_SLICE = 2000;
 
 type ImportOperations = Pick<UserDatabase, 'importCards' | 'countExistingSourceKeys'>;
@@ -27,7 +27,7 @@ async function deriveCardIds(
   const cardIds: string[] = [];
   for (const slice of splitIntoChunks(sourceKeys, IDS_PER_SLICE)) {
     if (signal?.aborted) break;
-    cardIds.push(...slice.map((sourceKey) => deriveId(courseId, sourceKey)));
+    cardIds.push(...slice.map((sourceKey) => deriveImportedCardId(courseId, sourceKey)));
     onProgress?.({ completedCount: cardIds.length, totalCount: sourceKeys.length });
     await clock.yieldToEventLoop();
   }

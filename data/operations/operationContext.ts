@@ -20,15 +20,19 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Val
   return result.data;
 }
 
-/** The own and enrolled courses, or only `courseId` if it is one of them. */
-export function selectCourses(state: LocalState, courseId?: string): readonly UserCourse[] {
-  return state.publisher.snapshot.courses.filter(
-    (course) => courseId === undefined || course.id === courseId,
-  );
+/** The own and enrolled courses, or those of them that `courseIds` lists. */
+export function selectCourses(state: LocalState, courseIds?: readonly string[]): readonly UserCourse[] {
+  const { courses } = state.publisher.snapshot;
+  const selectedIds = new Set(courseIds);
+  return courseIds ? courses.filter((course) => selectedIds.has(course.id)) : courses;
+}
+
+export function findCourse(state: LocalState, courseId: string): UserCourse | undefined {
+  return state.publisher.snapshot.courses.find((course) => course.id === courseId);
 }
 
 export function requireCourse(state: LocalState, courseId: string): UserCourse {
-  const [course] = selectCourses(state, courseId);
+  const course = findCourse(state, courseId);
   if (!course) throw new UserDatabaseError('not_found', `No own or enrolled course has the id ${courseId}`);
   return course;
 }
@@ -44,8 +48,8 @@ export function loadOwnCourseView(view: UserView, courseId: string): Promise<Cou
   return view.loadCourseView(requireOwnCourse(view, courseId).id);
 }
 
-export function requireCard(courseView: CourseView, cardId: string): OwnCard {
-  const card = courseView.getLiveCard(cardId);
+export async function requireCard(courseView: CourseView, cardId: string): Promise<OwnCard> {
+  const card = await courseView.loadLiveCard(cardId);
   if (!card) throw new UserDatabaseError('not_found', `Course ${courseView.courseId} has no card ${cardId}`);
   return card;
 }

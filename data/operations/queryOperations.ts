@@ -1,52 +1,45 @@
+import { forEachSlice } from '@/data/collections';
 import type { LocalState } from '@/data/LocalState';
-import type { UserDatabase } from '@/data/userDatabase';
-import type { ReviewItem } from '@/domain/reviewItem';
+import type { CardWithReviewItem, UserDatabase } from '@/data/userDatabase';
 
-import { buildStudyQueue } from './buildStudyQueue';
-import { selectCourses } from './operationContext';
+import { findCourse } from './operationContext';
 import { getStudyOverview } from './studyOverview';
 
 type QueryOperations = Pick<
   UserDatabase,
-  | 'getStudyOverview'
-  | 'buildStudyQueue'
-  | 'getCard'
-  | 'listCards'
-  | 'listReviewItems'
-  | 'listDailyStats'
-  | 'listQueuedLogs'
+  'getStudyOverview' | 'getCard' | 'listCards' | 'listCardsWithoutItems' | 'listDailyStats' | 'listQueuedLogs'
 >;
+
+const CARDS_PER_SLICE = 10_000;
 
 export function createQueryOperations(state: LocalState): QueryOperations {
   return {
     getStudyOverview: (now) => getStudyOverview(state, now),
-    buildStudyQueue: (options) => buildStudyQueue(state, options),
 
     getCard: ({ courseId, cardId }) =>
       state.runExclusive(async (view) => {
-        if (selectCourses(state, courseId).length === 0) return null;
-        const courseView = await view.loadCourseView(courseId);
-        const card = courseView.getLiveCard(cardId);
-        return card ? { card, reviewItem: courseView.getItem(cardId) ?? null } : null;
+        if (!findCourse(state, courseId)) return null;
+        const courseView = view.getCourseView(courseId);
+        const card = await courseView.loadLiveCard(cardId);
+        return card ? { card, reviewItem: courseView.progress.getItem(cardId) ?? null } : null;
       }),
 
     listCards: (courseId) =>
       state.runExclusive(async (view) => {
-        if (selectCourses(state, courseId).length === 0) return [];
+        if (!findCourse(state, courseId)) return [];
         const courseView = await view.loadCourseView(courseId);
-        const items = await courseView.collectItems();
-        return courseView.listCards().map((card) => ({ card, reviewItem: items.get(card.id) ?? null }));
+        const findItem = await courseView.progress.loadItemLookup(state.clock);
+        const entries: CardWithReviewItem[] = [];
+        await forEachSlice(state.clock, courseView.listCards(), CARDS_PER_SLICE, (cards) => {
+          for (const card of cards) entries.push({ card, reviewItem: findItem(card.id) });
+        });
+        return entries;
       }),
 
-    listReviewItems: (courseId) =>
-      state.runExclusive(async (view) => {
-        const itemsByCourse: ReviewItem[][] = [];
-        for (const course of selectCourses(state, courseId)) {
-          const items = await view.getCourseView(course.id).collectItems();
-          itemsByCourse.push([...items.values()]);
-        }
-        return itemsByCourse.flat();
-      }),
+    listCardsWithoutItems: (courseId) =>
+      state.runExclusive(async (view) =>
+        findCourse(state, courseId) ? (await view.loadCourseView(courseId)).listCards() : [],
+      ),
 
     listDailyStats: ({ startDate, endDate, courseId }) =>
       state.runExclusive(async ({ stats }) => {

@@ -9,7 +9,7 @@ import { MAX_ELAPSED_MS, type ReviewLog } from '@/domain/reviewLog';
 import type { Change } from '@/domain/sync/changes';
 
 import { type OperationContext, requireCard, requireCourse } from './operationContext';
-import { getStudyDay } from './studyOverview';
+import { getStudyDay } from './studyDay';
 
 const CARDS_PER_SLICE = 500;
 
@@ -45,10 +45,10 @@ export function createReviewOperations({ state, commitChanges }: OperationContex
         if (!hasCourseAccess(requireCourse(state, courseId), access)) {
           throw new UserDatabaseError('course_locked', `No entitlement covers course ${courseId}`);
         }
-        const courseView = await view.loadCourseView(courseId);
-        requireCard(courseView, cardId);
+        const courseView = view.getCourseView(courseId);
+        await requireCard(courseView, cardId);
 
-        const item = courseView.getItem(cardId) ?? createReviewItem({ courseId, cardId });
+        const item = courseView.progress.getItem(cardId) ?? createReviewItem({ courseId, cardId });
         const log: ReviewLog = {
           id: state.createId(),
           reviewItemId: cardId,
@@ -92,7 +92,7 @@ export function createReviewOperations({ state, commitChanges }: OperationContex
         const changes: Change[] = [];
         await forEachSlice(state.clock, cardIds, CARDS_PER_SLICE, (slice) => {
           for (const cardId of slice) {
-            const item = courseView.getItem(cardId) ?? createReviewItem({ courseId, cardId });
+            const item = courseView.progress.getItem(cardId) ?? createReviewItem({ courseId, cardId });
             if (item.isSuspended === isSuspended || !courseView.getLiveCard(cardId)) continue;
             const stamp = Math.max(now, item.suspensionStamp + 1);
             changes.push({ type: 'setSuspension', courseId, cardId, isSuspended, stamp });

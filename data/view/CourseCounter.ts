@@ -3,12 +3,19 @@ import {
   NEW_KEY,
   SUSPENDED_NEW_KEY,
   SUSPENDED_STUDIED_KEY,
-} from '@/data/checkpoint/progressRow';
-import { encodeDueKey, type ProgressSection } from '@/data/checkpoint/ProgressSection';
+} from '@/data/checkpoint/progressCells';
+import type { ProgressTable } from '@/data/checkpoint/ProgressTable';
 import { MINUTE_MS } from '@/domain/localDate';
 import type { CardTotals } from '@/domain/studyQueue';
 
 const WINDOW_MS = 5 * MINUTE_MS;
+
+/** No card falls due after `validFrom` and before `validUntil`. */
+export interface TimedTotals {
+  readonly totals: CardTotals;
+  readonly validFrom: number;
+  readonly validUntil: number;
+}
 
 /**
  * One course's counts during a short window of time. Only the due times inside the window are kept one by one, so
@@ -19,18 +26,16 @@ export class CourseCounter {
   private suspendedNewCount = 0;
   private dueBeforeWindowCount = 0;
   private dueBeforeDayEndCount = 0;
+  private latestTotals: TimedTotals | null = null;
   private readonly countsByDueTime = new Map<number, number>();
   private readonly windowEndsAt: number;
-  private readonly encodedWindowStart: string;
-  private readonly encodedDayEnd: string;
 
   constructor(
+    private readonly cardCount: number,
     private readonly windowStartsAt: number,
     private readonly dayEndsAt: number,
   ) {
     this.windowEndsAt = Math.min(windowStartsAt + WINDOW_MS, dayEndsAt);
-    this.encodedWindowStart = encodeDueKey(Math.ceil(windowStartsAt));
-    this.encodedDayEnd = encodeDueKey(dayEndsAt);
   }
 
   coversTime(now: number, dayEndsAt: number): boolean {
@@ -40,6 +45,7 @@ export class CourseCounter {
   /** A negative `itemCount` removes items. */
   addItems(dueKey: DueKey, itemCount: number): void {
     if (dueKey === NEW_KEY || itemCount === 0) return;
+    this.latestTotals = null;
     if (dueKey === SUSPENDED_NEW_KEY) {
       this.suspendedNewCount += itemCount;
       return;
@@ -55,44 +61,53 @@ export class CourseCounter {
     }
   }
 
-  /** Each range of due times outside the window is counted by binary search, and added under one time in it. */
-  addSection(section: ProgressSection): void {
-    const firstDueIndex = this.addItemsBelow(section, 0, 0);
-    const windowStartIndex = section.countItemsBefore(this.encodedWindowStart);
-    const windowEndIndex = this.addItemsBelow(section, windowStartIndex, this.windowEndsAt);
-    const dayEndIndex = section.countItemsBefore(this.encodedDayEnd);
-    this.addItems(0, windowStartIndex - firstDueIndex);
-    this.addItems(this.windowEndsAt, dayEndIndex - windowEndIndex);
-    this.addItems(this.dayEndsAt, section.itemCount - dayEndIndex);
+  /** Each range of due keys outside the window is counted by binary search, and added under its first key. */
+  addTable(table: ProgressTable): void {
+    const { windowStartsAt, windowEndsAt, dayEndsAt } = this;
+    let remainingCount = table.itemCount;
+    for (const startKey of [
+      dayEndsAt,
+      windowEndsAt,
+      windowStartsAt,
+      0,
+      SUSPENDED_STUDIED_KEY,
+      SUSPENDED_NEW_KEY,
+    ]) {
+      if (remainingCount === 0) return;
+      const itemCount = remainingCount - table.countItemsBefore(startKey);
+      remainingCount -= itemCount;
+      if (startKey !== windowStartsAt) {
+        this.addItems(startKey, itemCount);
+      } else if (itemCount > 0) {
+        for (const dueKey of table.listDueKeys(windowStartsAt, windowEndsAt)) this.addItems(dueKey, 1);
+      }
+    }
   }
 
-  getTotals(now: number, cardCount: number): CardTotals {
+  getTotals(now: number): TimedTotals {
+    if (!this.latestTotals || now < this.latestTotals.validFrom || now >= this.latestTotals.validUntil) {
+      this.latestTotals = this.computeTotals(now);
+    }
+    return this.latestTotals;
+  }
+
+  private computeTotals(now: number): TimedTotals {
     let dueCount = this.dueBeforeWindowCount;
+    let nextDueTime = this.windowEndsAt;
     this.countsByDueTime.forEach((itemCount, dueAt) => {
       if (dueAt <= now) dueCount += itemCount;
+      else nextDueTime = Math.min(nextDueTime, dueAt);
     });
-    return {
+    const totals = {
       dueCount,
       dueLaterTodayCount: this.dueBeforeDayEndCount - dueCount,
-      unseenCount: Math.max(0, cardCount - this.studiedCount - this.suspendedNewCount),
+      unseenCount: Math.max(0, this.cardCount - this.studiedCount - this.suspendedNewCount),
       studiedCount: this.studiedCount,
     };
-  }
-
-  /** No card falls due after `now` and before the returned time. */
-  getNextChangeTime(now: number): number {
-    if (this.getTotals(now, 0).dueLaterTodayCount === 0) return this.dayEndsAt;
-    return [...this.countsByDueTime.keys()]
-      .filter((dueAt) => dueAt > now)
-      .reduce((earliestDueAt, dueAt) => Math.min(earliestDueAt, dueAt), this.windowEndsAt);
-  }
-
-  /** Adds the items from `startIndex` whose due key is below `endKey`, and returns the index after them. */
-  private addItemsBelow(section: ProgressSection, startIndex: number, endKey: DueKey): number {
-    let index = startIndex;
-    for (; index < section.itemCount && section.getDueKey(index) < endKey; index++) {
-      this.addItems(section.getDueKey(index), 1);
-    }
-    return index;
+    return {
+      totals,
+      validFrom: now,
+      validUntil: totals.dueLaterTodayCount > 0 ? nextDueTime : this.dayEndsAt,
+    };
   }
 }

@@ -1,49 +1,46 @@
-import { CardTable } from '@/data/checkpoint/CardTable';
-import type { Checkpoint, CheckpointServices } from '@/data/checkpoint/checkpoint';
+import type { CardTable } from '@/data/checkpoint/CardTable';
 import { mergeSortedCards } from '@/data/checkpoint/mergeSortedCards';
-import { type DueKey, getDueKey } from '@/data/checkpoint/progressRow';
-import type { ProgressSection } from '@/data/checkpoint/ProgressSection';
-import type { ProgressTable } from '@/data/checkpoint/ProgressTable';
+import { getDueKey } from '@/data/checkpoint/progressCells';
+import type { StoredCourse } from '@/data/checkpoint/storedCourse';
 import type { ReviewItem } from '@/domain/reviewItem';
 import type { CardDocument, OwnCard } from '@/domain/sync/documents';
-import type { Clock } from '@/services/clock';
 
-import { CourseCounter } from './CourseCounter';
+import { CourseCounter, type TimedTotals } from './CourseCounter';
+import { ProgressView } from './ProgressView';
 
-const ITEMS_PER_SLICE = 2000;
+function toLiveCard(card: CardDocument | undefined): OwnCard | undefined {
+  return card?.isDeleted === false ? card : undefined;
+}
 
-/** One course's cards and review items: those of the checkpoint, with the outbox's on top. */
+/** One course's cards and counts: those of the checkpoint, with the outbox's changes on top. */
 export class CourseView {
   cardCount: number;
   /** An estimate: it counts one byte for each character of the cards' JSON. */
   sizeBytes: number;
-  private readonly clock: Clock;
-  private readonly progress: ProgressTable;
+  /** Change it through `setItem`, which keeps the counts current. */
+  readonly progress: ProgressView;
   private readonly storedCards: CardTable;
-  private readonly hasOrphanItems: boolean;
   private readonly pendingCards = new Map<string, CardDocument>();
-  /** Null for a deleted item. */
-  private readonly pendingItems = new Map<string, ReviewItem | null>();
   private sortedCards: readonly OwnCard[] | null = null;
   private counter: CourseCounter | null = null;
 
   constructor(
-    { storage, clock }: CheckpointServices,
-    checkpoint: Checkpoint,
     readonly courseId: string,
+    { cards, progress, hasOrphanItems }: StoredCourse,
   ) {
-    const storedCourse = checkpoint.storedCourses.get(courseId);
-    this.clock = clock;
-    this.progress = checkpoint.progress;
-    this.storedCards = storedCourse?.cards ?? new CardTable(storage, clock);
-    this.hasOrphanItems = storedCourse?.hasOrphanItems ?? true;
-    this.cardCount = this.storedCards.cardCount;
-    this.sizeBytes = this.storedCards.files.reduce((sum, file) => sum + file.length, 0);
+    this.storedCards = cards;
+    this.progress = new ProgressView(progress, hasOrphanItems, (cardId) => this.hasCard(cardId));
+    this.cardCount = cards.layout.cardCount;
+    this.sizeBytes = cards.layout.files.reduce((sum, file) => sum + file.length, 0);
   }
 
-  /** Must resolve before any method that reads or changes cards. */
+  /** Must resolve before any synchronous method that reads or changes cards. */
   loadCards(): Promise<void> {
     return this.storedCards.loadCards();
+  }
+
+  async loadLiveCard(cardId: string): Promise<OwnCard | undefined> {
+    return toLiveCard(this.pendingCards.get(cardId) ?? (await this.storedCards.loadCard(cardId)));
   }
 
   getCard(cardId: string): CardDocument | undefined {
@@ -51,8 +48,7 @@ export class CourseView {
   }
 
   getLiveCard(cardId: string): OwnCard | undefined {
-    const card = this.getCard(cardId);
-    return card?.isDeleted === false ? card : undefined;
+    return toLiveCard(this.getCard(cardId));
   }
 
   setCard(card: CardDocument): void {
@@ -69,81 +65,26 @@ export class CourseView {
     return this.sortedCards;
   }
 
-  getItem(cardId: string): ReviewItem | undefined {
-    if (this.pendingItems.has(cardId)) return this.pendingItems.get(cardId) ?? undefined;
-    return this.progress.getItem({ courseId: this.courseId, cardId });
-  }
-
   setItem(cardId: string, item: ReviewItem | null): void {
-    if (this.counter && this.isCounted(cardId)) {
-      this.counter.addItems(getDueKey(this.getItem(cardId)), -1);
+    if (this.counter && this.hasCard(cardId)) {
+      this.counter.addItems(getDueKey(this.progress.getItem(cardId)), -1);
       this.counter.addItems(getDueKey(item), 1);
     }
-    this.pendingItems.set(cardId, item);
-  }
-
-  /** The items of existing cards, by card id. */
-  collectItems(): Promise<Map<string, ReviewItem>> {
-    return this.collectValues(
-      (section) => section.listItems(),
-      (item) => item,
-    );
-  }
-
-  /** Like `collectItems`, but decodes no row. */
-  collectDueKeys(): Promise<Map<string, DueKey>> {
-    return this.collectValues((section) => section.listDueKeys(), getDueKey);
+    this.progress.setItem(cardId, item);
   }
 
   /** Needs the cards loaded only if the course has orphan items. */
-  getCounter(now: number, dayEndsAt: number): CourseCounter {
-    if (!this.counter?.coversTime(now, dayEndsAt)) this.counter = this.createCounter(now, dayEndsAt);
-    return this.counter;
+  getTotals(now: number, dayEndsAt: number): TimedTotals {
+    if (!this.counter?.coversTime(now, dayEndsAt)) {
+      const counter = new CourseCounter(this.cardCount, now, dayEndsAt);
+      this.progress.fillCounter(counter);
+      this.counter = counter;
+    }
+    return this.counter.getTotals(now);
   }
 
-  /** An item counts only while its card exists. A queued item's card is assumed to until the cards are loaded. */
-  private isCounted(cardId: string): boolean {
+  /** A queued item's card is assumed to exist until the cards are loaded. */
+  private hasCard(cardId: string): boolean {
     return !this.storedCards.isLoaded || this.getLiveCard(cardId) !== undefined;
-  }
-
-  private createCounter(now: number, dayEndsAt: number): CourseCounter {
-    const { courseId, hasOrphanItems } = this;
-    const counter = new CourseCounter(now, dayEndsAt);
-    for (const section of this.progress.listSections(courseId)) {
-      counter.addSection(section);
-      if (!hasOrphanItems) continue;
-      section.listCardIds().forEach((cardId, index) => {
-        if (!this.isCounted(cardId) && !this.pendingItems.has(cardId))
-          counter.addItems(section.getDueKey(index), -1);
-      });
-    }
-    for (const [cardId, item] of this.pendingItems) {
-      counter.addItems(getDueKey(this.progress.getItem({ courseId, cardId })), -1);
-      if (this.isCounted(cardId)) counter.addItems(getDueKey(item), 1);
-    }
-    return counter;
-  }
-
-  private async collectValues<Value>(
-    listStoredValues: (section: ProgressSection) => readonly Value[],
-    getPendingValue: (item: ReviewItem) => Value,
-  ): Promise<Map<string, Value>> {
-    const values = new Map<string, Value>();
-    let sliceItemCount = 0;
-    for (const section of this.progress.listSections(this.courseId)) {
-      const storedValues = listStoredValues(section);
-      section.listCardIds().forEach((cardId, index) => {
-        if (this.isCounted(cardId)) values.set(cardId, storedValues[index]);
-      });
-      sliceItemCount += storedValues.length;
-      if (sliceItemCount >= ITEMS_PER_SLICE) {
-        sliceItemCount = 0;
-        await this.clock.yieldToEventLoop();
-      }
-    }
-    for (const [cardId, item] of this.pendingItems) {
-      if (item && this.isCounted(cardId)) values.set(cardId, getPendingValue(item));
-    }
-    return values;
   }
 }

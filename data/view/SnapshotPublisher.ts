@@ -1,9 +1,10 @@
 import type { SyncStatus, UserSnapshot } from '@/data/userDatabase';
 import type { UserCourse } from '@/domain/course';
+import type { Change } from '@/domain/sync/changes';
 import type { ProfileDocument } from '@/domain/sync/documents';
 import type { UserProfile } from '@/domain/user';
 
-import { listUserCourses } from './userCourses';
+import { listUserCourses, updateUserCourses } from './userCourses';
 import type { UserView } from './UserView';
 
 function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
@@ -11,6 +12,7 @@ function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
 }
 
 function reuseCourses(previous: readonly UserCourse[], next: readonly UserCourse[]): readonly UserCourse[] {
+  if (next === previous) return previous;
   const previousById = new Map(previous.map((course) => [course.id, course]));
   const courses = next.map((course) => reuseIfEqual(previousById.get(course.id), course));
   const isUnchanged =
@@ -60,8 +62,12 @@ export class SnapshotPublisher {
     };
   }
 
-  publishView(view: UserView, queuedCount: number): void {
+  /** `appliedChanges` says that the published view has changed only by them. */
+  publishView(view: UserView, queuedCount: number, appliedChanges?: readonly Change[]): void {
     const previous = this.snapshot;
+    const courses = appliedChanges
+      ? updateUserCourses(view, previous, appliedChanges)
+      : listUserCourses(view, previous.userId);
     const { entitlements, lastServerTime, lastSyncedAt } = view.checkpoint.account;
     const activeDates =
       view.stats.activeDates === this.comparedActiveDates
@@ -74,7 +80,7 @@ export class SnapshotPublisher {
       profile: reuseIfEqual(previous.profile, view.profile && toUserProfile(view.profile)),
       entitlements: reuseIfEqual(previous.entitlements, entitlements),
       lastServerTime,
-      courses: reuseCourses(previous.courses, listUserCourses(view, previous.userId)),
+      courses: reuseCourses(previous.courses, courses),
       activeDates,
       syncStatus: reuseIfEqual(previous.syncStatus, { ...previous.syncStatus, queuedCount, lastSyncedAt }),
       revision: previous.revision + 1,

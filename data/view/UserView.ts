@@ -1,5 +1,6 @@
 import type { Checkpoint, CheckpointServices } from '@/data/checkpoint/checkpoint';
-import { forEachSlice, getOrCreate } from '@/data/collections';
+import { getStoredCourse } from '@/data/checkpoint/storedCourse';
+import { forEachSlice } from '@/data/collections';
 import { addDays, getLocalDate, type LocalDate } from '@/domain/localDate';
 import { applyDocumentEdit, applyReview, applyUndo, type DocumentStore } from '@/domain/sync/applyChanges';
 import type { Change } from '@/domain/sync/changes';
@@ -25,7 +26,7 @@ export class UserView {
     setCourse: (course) => this.courses.set(course.id, course),
     getCard: ({ courseId, cardId }) => this.getCourseView(courseId).getCard(cardId),
     setCard: (card) => this.getCourseView(card.courseId).setCard(card),
-    getReviewItem: ({ courseId, cardId }) => this.getCourseView(courseId).getItem(cardId),
+    getReviewItem: ({ courseId, cardId }) => this.getCourseView(courseId).progress.getItem(cardId),
     setReviewItem: (item) => this.getCourseView(item.courseId).setItem(item.cardId, item),
     deleteReviewItem: ({ courseId, cardId }) => this.getCourseView(courseId).setItem(cardId, null),
   };
@@ -59,11 +60,12 @@ export class UserView {
   }
 
   getCourseView(courseId: string): CourseView {
-    return getOrCreate(
-      this.courseViews,
-      courseId,
-      () => new CourseView(this.services, this.checkpoint, courseId),
-    );
+    let courseView = this.courseViews.get(courseId);
+    if (!courseView) {
+      courseView = new CourseView(courseId, getStoredCourse(this.services, this.checkpoint, courseId));
+      this.courseViews.set(courseId, courseView);
+    }
+    return courseView;
   }
 
   async loadCourseView(courseId: string): Promise<CourseView> {

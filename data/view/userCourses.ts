@@ -1,4 +1,6 @@
+import type { UserSnapshot } from '@/data/userDatabase';
 import type { UserCourse } from '@/domain/course';
+import type { Change } from '@/domain/sync/changes';
 
 import type { UserView } from './UserView';
 
@@ -44,8 +46,33 @@ function findUserCourse(view: UserView, userId: string, courseId: string): UserC
   };
 }
 
+function compareCourses(first: UserCourse, second: UserCourse): number {
+  return first.startedAt - second.startedAt || (first.id < second.id ? -1 : 1);
+}
+
+function findUserCourses(view: UserView, userId: string, courseIds: ReadonlySet<string>): UserCourse[] {
+  return [...courseIds].flatMap((courseId) => findUserCourse(view, userId, courseId) ?? []);
+}
+
 export function listUserCourses(view: UserView, userId: string): UserCourse[] {
-  return [...new Set([...view.courses.keys(), ...view.enrollments.keys()])]
-    .flatMap((courseId) => findUserCourse(view, userId, courseId) ?? [])
-    .sort((first, second) => first.startedAt - second.startedAt || (first.id < second.id ? -1 : 1));
+  const courseIds = new Set([...view.courses.keys(), ...view.enrollments.keys()]);
+  return findUserCourses(view, userId, courseIds).sort(compareCourses);
+}
+
+/** Equals `listUserCourses` if `courses` did before `changes` were applied, but visits only the changed courses. */
+export function updateUserCourses(
+  view: UserView,
+  { userId, courses }: UserSnapshot,
+  changes: readonly Change[],
+): readonly UserCourse[] {
+  const changedCourseIds = new Set<string>();
+  for (const change of changes) {
+    if (change.type === 'updateEnrollment') changedCourseIds.add(change.enrollment.courseId);
+    else if ('courseId' in change) changedCourseIds.add(change.courseId);
+  }
+  if (changedCourseIds.size === 0) return courses;
+  return courses
+    .filter((course) => !changedCourseIds.has(course.id))
+    .concat(findUserCourses(view, userId, changedCourseIds))
+    .sort(compareCourses);
 }

@@ -24,25 +24,33 @@ import { applyFieldPatch } from '@/domain/sync/fieldPatch';
 import { createIntroDocuments } from '@/domain/sync/introDocuments';
 import type { SyncBackend } from '@/services/syncBackend';
 
-/** Keeps its documents in commit order. A commit number stands in for the commit timestamp. */
+/** A commit number stands in for the commit timestamp. */
 class FakeCollection<Document> extends Map<string, Document> {
   private readonly commitNumbers = new Map<string, number>();
-  private commitCount = 0;
+  /** The id that each commit wrote. Commit 1 is at index 0. */
+  private readonly committedIds: string[] = [];
 
   override set(id: string, document: Document): this {
     if (document === this.get(id)) return this;
     this.delete(id);
-    this.commitNumbers.set(id, ++this.commitCount);
+    this.commitNumbers.set(id, this.committedIds.push(id));
     return super.set(id, document);
   }
 
-  listChanges(after: Cursor | undefined): { document: Document; cursor: Cursor }[] {
-    return [...this]
-      .map(([documentId, document]) => ({
-        document,
-        cursor: { seconds: this.commitNumbers.get(documentId) ?? 0, nanoseconds: 0, documentId },
-      }))
-      .filter(({ cursor }) => cursor.seconds > (after?.seconds ?? 0));
+  listChanges(after: Cursor | undefined, limit: number): { document: Document; cursor: Cursor }[] {
+    const changes = [];
+    for (
+      let index = after?.seconds ?? 0;
+      index < this.committedIds.length && changes.length < limit;
+      index++
+    ) {
+      const documentId = this.committedIds[index];
+      const document = this.get(documentId);
+      if (document && this.commitNumbers.get(documentId) === index + 1) {
+        changes.push({ document, cursor: { seconds: index + 1, nanoseconds: 0, documentId } });
+      }
+    }
+    return changes;
   }
 }
 
@@ -133,7 +141,10 @@ export class FakeSyncBackend implements SyncBackend {
     let totalCount = 0;
     let hasMorePages = false;
     for (const collection of PULLED_COLLECTIONS) {
-      const changes = account[collection].listChanges(cursors[collection]);
+      const changes = account[collection].listChanges(
+        cursors[collection],
+        includeTotalCount ? Infinity : this.pageSize,
+      );
       const page = changes.slice(0, this.pageSize);
       documents[collection] = page.map((change) => change.document);
       if (page.length > 0) cursors[collection] = page[page.length - 1].cursor;

@@ -37,6 +37,17 @@ function listPlanDayCounts(totalDueCount: number): number[] {
   return totalDueCount < VERY_LARGE_BACKLOG_COUNT ? [7, 14, 30] : [14, 30, 60];
 }
 
+/** The end dates to propose, ascending. */
+export function listPlanEndDates(
+  today: LocalDate,
+  totalDueCount: number,
+  activePlan: BacklogPlan | null,
+): LocalDate[] {
+  const endDates = new Set(listPlanDayCounts(totalDueCount).map((dayCount) => addDays(today, dayCount - 1)));
+  if (activePlan) endDates.add(activePlan.endDate);
+  return [...endDates].sort();
+}
+
 function roundUpLimit(limit: number): number {
   return Math.max(1, Math.ceil(limit / LIMIT_STEP)) * LIMIT_STEP;
 }
@@ -62,11 +73,8 @@ export function proposeBacklogPlans(
   activePlan: BacklogPlan | null,
 ): BacklogPlan[] {
   const { today } = state;
-  const endDates = new Set(listPlanDayCounts(totalDueCount).map((dayCount) => addDays(today, dayCount - 1)));
-  if (activePlan) endDates.add(activePlan.endDate);
-
   const plans: BacklogPlan[] = [];
-  for (const endDate of [...endDates].sort()) {
+  for (const endDate of listPlanEndDates(today, totalDueCount, activePlan)) {
     const dailyReviewLimit = findDailyReviewLimit(createWorkload(state, countPlanDays(today, endDate)));
     const isLighter = plans.every((plan) => dailyReviewLimit < plan.dailyReviewLimit);
     if (isLighter || endDate === activePlan?.endDate) {

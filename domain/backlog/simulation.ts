@@ -18,13 +18,15 @@ export interface Workload {
 
 export interface BacklogState {
   readonly items: readonly ReviewItem[];
+  /** How many cards each of `items` represents. Defaults to 1. */
+  readonly itemWeight?: number;
   readonly today: LocalDate;
   readonly timeZone: string;
   readonly reviewedTodayCount: number;
 }
 
 export function createWorkload(
-  { items, today, timeZone, reviewedTodayCount }: BacklogState,
+  { items, itemWeight = 1, today, timeZone, reviewedTodayCount }: BacklogState,
   dayCount: number,
 ): Workload {
   const dayBoundaries = listDayBoundaries(today, dayCount, timeZone);
@@ -33,17 +35,17 @@ export function createWorkload(
     if (schedule && !isSuspended && schedule.dueAt < dayBoundaries[dayCount]) schedules.push(schedule);
   }
 
-  const sampleWeight = Math.max(1, Math.ceil(schedules.length / MAX_SAMPLE_SIZE));
+  const sampleStep = Math.max(1, Math.ceil(schedules.length / MAX_SAMPLE_SIZE));
   const schedulesByDay = Array.from({ length: dayCount }, (): Schedule[] => []);
   for (const schedule of schedules) {
     schedulesByDay[Math.max(0, findDayIndex(schedule.dueAt, dayBoundaries))].push(schedule);
   }
   return {
-    sampleWeight,
+    sampleWeight: sampleStep * itemWeight,
     reviewedTodayCount,
     schedulesByDay: schedulesByDay.map((daySchedules) =>
       daySchedules
-        .filter((_, index) => index % sampleWeight === 0)
+        .filter((_, index) => index % sampleStep === 0)
         .sort((first, second) => first.dueAt - second.dueAt),
     ),
   };

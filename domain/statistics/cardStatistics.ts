@@ -1,6 +1,4 @@
 import type { CardReference } from '@/domain/card';
-import { findDayIndex, listDayBoundaries } from '@/domain/dayRange';
-import type { LocalDate } from '@/domain/localDate';
 import { getReviewState, type ReviewItem } from '@/domain/reviewItem';
 import type { Schedule } from '@/domain/scheduler';
 
@@ -22,36 +20,17 @@ export interface LapsedCard extends CardReference {
   readonly schedule: Schedule;
 }
 
-function getMaturity(item: ReviewItem): Maturity {
+/** The device stores each item's maturity, so a change of this rule needs a new storage format. */
+export function getMaturity(item: ReviewItem): Maturity {
   const state = getReviewState(item);
   if (state !== 'review') return state;
   return (item.schedule?.intervalDays ?? 0) >= MATURE_INTERVAL_DAYS ? 'mature' : 'young';
 }
 
-/** Those of `cardCount` cards that have no item are new. */
-export function countByMaturity(items: readonly ReviewItem[], cardCount: number): MaturityCounts {
-  const counts = {
-    mature: 0,
-    young: 0,
-    learning: 0,
-    suspended: 0,
-    new: Math.max(0, cardCount - items.length),
-  };
-  for (const item of items) counts[getMaturity(item)]++;
-  return counts;
-}
-
-export function buildForecast(items: readonly ReviewItem[], today: LocalDate, timeZone: string): Forecast {
-  const dayBoundaries = listDayBoundaries(today, FORECAST_DAY_COUNT, timeZone);
-  const dueCounts = new Array<number>(FORECAST_DAY_COUNT).fill(0);
-  let overdueCount = 0;
-  for (const { schedule, isSuspended } of items) {
-    if (!schedule || isSuspended) continue;
-    const dayIndex = findDayIndex(schedule.dueAt, dayBoundaries);
-    if (dayIndex < 0) overdueCount++;
-    else if (dayIndex < FORECAST_DAY_COUNT) dueCounts[dayIndex]++;
-  }
-  return { overdueCount, dueCounts };
+/** `boundaryCounts` has the number of cards due before the start of today, and before the end of each day. */
+export function buildForecast(boundaryCounts: readonly number[]): Forecast {
+  const [overdueCount, ...dayEndCounts] = boundaryCounts;
+  return { overdueCount, dueCounts: dayEndCounts.map((count, index) => count - boundaryCounts[index]) };
 }
 
 function compareByDifficulty(first: Schedule, second: Schedule): number {

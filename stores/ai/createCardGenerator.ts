@@ -15,10 +15,10 @@ export type GenerateCards = (
 
 async function listExcludedFronts(database: UserDatabase, courseId: string): Promise<string[]> {
   try {
-    const entries = await database.listCards(courseId);
-    return entries
+    const cards = await database.listCardsWithoutItems(courseId);
+    return cards
       .slice(-MAX_EXCLUDED_FRONT_COUNT)
-      .flatMap(({ card }) => termSchema.safeParse(card.front).data ?? []);
+      .flatMap((card) => termSchema.safeParse(card.front).data ?? []);
   } catch (error) {
     console.warn(`Could not list the cards of courseId ${courseId}; generating without exclusions`, error);
     return [];

@@ -7,6 +7,7 @@ import {
   applyCourseLocks,
   createSessionQueue,
   getCurrentEntry,
+  moveInQueue,
   removeCurrentEntry,
   type SessionEntry,
   type SessionQueue,
@@ -14,6 +15,9 @@ import {
 import type { Clock } from '@/services/clock';
 
 import type { StudyCard } from './studyState';
+
+/** With fewer cards, the whole queue is built in less than a frame. */
+const MIN_PREVIEWED_CARD_COUNT = 2000;
 
 export interface StudyCardSourceDependencies {
   readonly database: UserDatabase;
@@ -42,13 +46,40 @@ export class StudyCardSource {
   }
 
   async buildQueue(): Promise<SessionQueue> {
-    const { database, clock } = this.dependencies;
-    const entries = await database.buildStudyQueue(this.options);
-    const now = clock.getTime();
-    this.maxDueAt = this.options.includeDueLaterToday ? getNextDayStartTime(now, clock.getTimeZone()) : now;
-    return createSessionQueue(
+    const entries = await this.dependencies.database.buildStudyQueue(this.options);
+    return this.createQueue(
       entries.map(({ courseId, cardId, isNew }) => ({ courseId, cardId, kind: isNew ? 'new' : 'due' })),
     );
+  }
+
+  /**
+   * Resolves to a queue that has only the first card of `buildQueue`, but the counts of all its cards. Resolves to
+   * null if no card is due, or if the collection is too small to need it.
+   */
+  async buildPreviewQueue(): Promise<SessionQueue | null> {
+    const { database, clock } = this.dependencies;
+    const { courseId, includeDueLaterToday } = this.options;
+    const overview = database.getStudyOverview(clock.getTime());
+    const counts = courseId === undefined ? overview.total : overview.byCourseId.get(courseId);
+    if (!counts || counts.studiedCount + counts.unseenCount < MIN_PREVIEWED_CARD_COUNT) return null;
+
+    const firstCard = await database.findFirstDueCard(this.options);
+    if (!firstCard) return null;
+    const dueCount = counts.dueCount + (includeDueLaterToday ? counts.dueLaterTodayCount : 0);
+    return {
+      ...this.createQueue([{ ...firstCard, kind: 'due' }]),
+      counts: { due: dueCount, new: counts.newCount, repeat: 0 },
+      lockedCourseIds: this.listLockedCourseIds(),
+    };
+  }
+
+  /** Reads the next card's file while the user looks at the current card. Never rejects. */
+  async preloadNextCard(queue: SessionQueue): Promise<void> {
+    const { database, clock } = this.dependencies;
+    await clock.yieldToEventLoop();
+    const nextEntry = getCurrentEntry(moveInQueue(queue, 1));
+    // A failure recurs, and is reported, in the card's own turn.
+    if (nextEntry) await database.getCard(nextEntry).catch(() => null);
   }
 
   /** Loads the current card, first removing the entries that can no longer be studied. */
@@ -73,6 +104,13 @@ export class StudyCardSource {
     return { queue, currentCard: null, removalReason };
   }
 
+  private createQueue(entries: readonly SessionEntry[]): SessionQueue {
+    const { clock } = this.dependencies;
+    const now = clock.getTime();
+    this.maxDueAt = this.options.includeDueLaterToday ? getNextDayStartTime(now, clock.getTimeZone()) : now;
+    return createSessionQueue(entries);
+  }
+
   private listLockedCourseIds(): string[] {
     const snapshot = this.dependencies.database.getSnapshot();
     const accessContext = createAccessContext(snapshot, this.dependencies.clock.getTime());
@@ -86,8 +124,6 @@ export class StudyCardSource {
 
   private async loadChoices(card: Card): Promise<Card[]> {
     const { database, getRandomNumber } = this.dependencies;
-    const storedCards = await database.listCards(card.courseId);
-    const courseCards = storedCards.map((storedCard) => storedCard.card);
-    return selectImageChoices(card, courseCards, getRandomNumber);
+    return selectImageChoices(card, await database.listCardsWithoutItems(card.courseId), getRandomNumber);
   }
 }

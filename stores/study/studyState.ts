@@ -3,12 +3,12 @@ import type { Card } from '@/domain/card';
 import type { UserCourse } from '@/domain/course';
 import type { Grade, Schedule } from '@/domain/scheduler';
 import {
+  createSessionQueue,
   type EntryKind,
-  getQueueLength,
   type QueueStep,
   type SessionQueue,
 } from '@/domain/studySession/sessionQueue';
-import type { SessionTotals } from '@/domain/studySession/sessionTotals';
+import { EMPTY_SESSION_TOTALS, type SessionTotals } from '@/domain/studySession/sessionTotals';
 
 export interface StudyCard {
   readonly card: Card;
@@ -81,9 +81,29 @@ export interface StudyState extends StudyProgress, CardPresentation {
   readonly actions: StudyActions;
 }
 
+export const INITIAL_PRESENTATION: CardPresentation = {
+  isAnswerShown: false,
+  selectedChoiceId: null,
+  entryStep: 1,
+  isBreakOffered: false,
+  notice: null,
+};
+
+export const INITIAL_STUDY_STATE: Omit<StudyState, 'actions'> = {
+  ...INITIAL_PRESENTATION,
+  status: 'loading',
+  queue: createSessionQueue([]),
+  totals: EMPTY_SESSION_TOTALS,
+  currentCard: null,
+  presentationId: 0,
+  isTransitioning: false,
+  canUndo: false,
+  videoOptions: { isSlow: false, hasSubtitles: true },
+};
+
 /** Completed and remaining cards. A failed card stays among the remaining ones, so it counts once. */
 export function getSessionLength({ queue, totals }: StudyProgress): number {
-  return totals.completedCount + getQueueLength(queue);
+  return totals.completedCount + queue.counts.due + queue.counts.new + queue.counts.repeat;
 }
 
 /** From 1 to `getSessionLength`. */

@@ -9,37 +9,30 @@ import { type Grade, isPassingGrade } from '@/domain/scheduler';
 import { getChoiceGrade } from '@/domain/studySession/imageChoices';
 import {
   canMoveInQueue,
-  createSessionQueue,
   moveInQueue,
   removeCurrentEntry,
   requeueCurrentEntry,
   type SessionQueue,
 } from '@/domain/studySession/sessionQueue';
-import { addSessionReview, EMPTY_SESSION_TOTALS } from '@/domain/studySession/sessionTotals';
+import { addSessionReview } from '@/domain/studySession/sessionTotals';
 import type { CancelTimer } from '@/services/clock';
 import type { UserDataStore } from '@/stores/userDataStore';
 
 import { type LoadedCard, StudyCardSource, type StudyCardSourceDependencies } from './StudyCardSource';
-import type {
-  CardPresentation,
-  StudyActions,
-  StudyCard,
-  StudyProgress,
-  StudyState,
-  WriteFailureCode,
+import {
+  type CardPresentation,
+  INITIAL_PRESENTATION,
+  INITIAL_STUDY_STATE,
+  type StudyActions,
+  type StudyCard,
+  type StudyProgress,
+  type StudyState,
+  type WriteFailureCode,
 } from './studyState';
 
 const BREAK_INTERVAL_REVIEWS = 25;
 export const TRANSITION_MS = 300;
 export const CHOICE_FEEDBACK_MS = { correct: 1800, incorrect: 2800 } as const;
-
-const INITIAL_PRESENTATION: CardPresentation = {
-  isAnswerShown: false,
-  selectedChoiceId: null,
-  entryStep: 1,
-  isBreakOffered: false,
-  notice: null,
-};
 
 export interface StudyStoreDependencies extends StudyCardSourceDependencies {
   readonly userDataStore: UserDataStore;
@@ -62,7 +55,9 @@ export function createStudyStore(
   const runExclusively = pLimit(1);
   const undoStack: UndoEntry[] = [];
   let isActionPending = false;
-  let cardShownAt: number | null = null;
+  /** Until the whole queue has given a first card, a sync or a download can still bring cards to study. */
+  let isQueueFinal = false;
+  let cardShownAt = 0;
   let loadedDataVersion: unknown[] = [];
   let cancelTransition: CancelTimer | undefined;
 
@@ -81,9 +76,12 @@ export function createStudyStore(
   async function loadCard(progress: StudyProgress): Promise<LoadedCard | null> {
     loadedDataVersion = getDataVersion();
     try {
-      // Until a first card is shown, a sync or a download can still bring cards to study.
-      const queue = cardShownAt === null ? await cardSource.buildQueue() : progress.queue;
-      return await cardSource.loadCurrentCard(queue);
+      const loadedCard = await cardSource.loadCurrentCard(
+        isQueueFinal ? progress.queue : await cardSource.buildQueue(),
+      );
+      isQueueFinal ||= loadedCard.currentCard !== null;
+      void cardSource.preloadNextCard(loadedCard.queue);
+      return loadedCard;
     } catch (error) {
       console.warn('Loading the current card failed.', error);
       store.setState({ status: 'failed', queue: progress.queue, totals: progress.totals, currentCard: null });
@@ -97,7 +95,7 @@ export function createStudyStore(
   }
 
   function presentCard({ queue, currentCard }: LoadedCard, changes: Partial<StudyState>): void {
-    if (currentCard) cardShownAt = clock.getTime();
+    cardShownAt = clock.getTime();
     store.setState(({ presentationId }) => ({
       ...INITIAL_PRESENTATION,
       ...changes,
@@ -108,6 +106,15 @@ export function createStudyStore(
       presentationId: presentationId + 1,
       canUndo: undoStack.length > 0,
     }));
+  }
+
+  /** A long queue takes several frames to build, so its first card is shown before the first refresh builds it. */
+  async function previewFirstCard(): Promise<void> {
+    const queue = store.getState().status === 'loading' && (await cardSource.buildPreviewQueue());
+    if (!queue) return;
+    const loadedCard = await cardSource.loadCurrentCard(queue);
+    if (loadedCard.currentCard) presentCard(loadedCard, {});
+    await clock.yieldToEventLoop();
   }
 
   async function advanceTo(progress: StudyProgress, changes?: Partial<CardPresentation>): Promise<void> {
@@ -167,8 +174,7 @@ export function createStudyStore(
   }
 
   async function storeGrade({ card, kind }: StudyCard, grade: Grade): Promise<StudyProgress> {
-    const now = clock.getTime();
-    const elapsedMs = Math.min(Math.max(0, now - (cardShownAt ?? now)), MAX_ELAPSED_MS);
+    const elapsedMs = Math.min(Math.max(0, clock.getTime() - cardShownAt), MAX_ELAPSED_MS);
     const receipt = await database.gradeCard({ courseId: card.courseId, cardId: card.id, grade, elapsedMs });
     pushUndoEntry(() => database.undoReview(receipt));
     const { queue, totals } = store.getState();
@@ -190,6 +196,9 @@ export function createStudyStore(
           if (!shallow(loadedDataVersion, getDataVersion())) await refreshCard();
         });
       }
+      runExclusively(previewFirstCard).catch((error) =>
+        console.warn('Previewing the first card failed.', error),
+      );
       scheduleRefresh();
       const unsubscribe = userDataStore.subscribe(scheduleRefresh);
       return () => {
@@ -270,17 +279,6 @@ export function createStudyStore(
     },
   };
 
-  const store = createStore<StudyState>(() => ({
-    ...INITIAL_PRESENTATION,
-    status: 'loading',
-    queue: createSessionQueue([]),
-    totals: EMPTY_SESSION_TOTALS,
-    currentCard: null,
-    presentationId: 0,
-    isTransitioning: false,
-    canUndo: false,
-    videoOptions: { isSlow: false, hasSubtitles: true },
-    actions,
-  }));
+  const store = createStore<StudyState>(() => ({ ...INITIAL_STUDY_STATE, actions }));
   return store;
 }

@@ -3,7 +3,7 @@ import { loadActivity, loadCardStatistics } from '@/data/statisticsQueries';
 import { DAY_MS } from '@/domain/localDate';
 import { createCourse } from '@/tests/support/createCourse';
 import { openLocalDevice } from '@/tests/support/localDevice';
-import { CATALOG_COURSE } from '@/tests/support/syncFixtures';
+import { addCourse, CATALOG_COURSE, createSchedule } from '@/tests/support/syncFixtures';
 import { writeReviewHistory } from '@/tests/support/writeReviewHistory';
 
 const NOW = Date.parse('2026-03-16T09:00Z');
@@ -47,5 +47,52 @@ test('a locked course keeps its maturity counts, and has no forecast and no card
     maturityCounts: { learning: 1 },
     forecast: { overdueCount: 0 },
     hardestCards: [],
+  });
+});
+
+describe.each(['queued', 'synced'])('with %s cards', (cardState) => {
+  async function loadStatistics(cards) {
+    const { device, database } = await openLocalDevice({ time: NOW, timeZone: 'Europe/Berlin' });
+    await addCourse(database, cards.length, (index) => cards[index]);
+    if (cardState === 'synced') await database.sync();
+    return loadCardStatistics(database, { today: '2026-03-28' }, device.clock);
+  }
+
+  test('every card has exactly one maturity', async () => {
+    const { maturityCounts } = await loadStatistics([
+      { schedule: createSchedule({ intervalDays: 20 }) },
+      { schedule: createSchedule({ intervalDays: 21 }) },
+      { schedule: createSchedule({ intervalDays: 1, state: 'learning' }) },
+      { schedule: createSchedule({ intervalDays: 90 }), isSuspended: true },
+      { schedule: null },
+    ]);
+    expect(maturityCounts).toEqual({ young: 1, mature: 1, learning: 1, suspended: 1, new: 1 });
+  });
+
+  test('the forecast uses local days across a daylight-saving change', async () => {
+    const dueTimes = [
+      '2026-03-27T23:59+01:00',
+      '2026-03-28T00:00+01:00',
+      '2026-03-29T23:59+02:00',
+      '2026-03-30T00:00+02:00',
+      '2026-04-26T23:59+02:00',
+      '2026-04-27T00:00+02:00',
+    ];
+    const { forecast } = await loadStatistics(
+      dueTimes.map((time) => ({ schedule: createSchedule({ dueAt: Date.parse(time) }) })),
+    );
+    expect(forecast).toEqual({ overdueCount: 1, dueCounts: [1, 1, 1, ...Array(26).fill(0), 1] });
+  });
+
+  test('the forecast leaves out suspended cards', async () => {
+    const { forecast } = await loadStatistics([{ schedule: createSchedule(), isSuspended: true }]);
+    expect(forecast.overdueCount).toBe(0);
+  });
+
+  test('the hardest cards are the five with the most lapses', async () => {
+    const { hardestCards } = await loadStatistics(
+      [0, 1, 2, 3, 9, 80, 200].map((lapses) => ({ schedule: createSchedule({ lapses }) })),
+    );
+    expect(hardestCards.map((card) => card.lapses)).toEqual([200, 80, 9, 3, 2]);
   });
 });

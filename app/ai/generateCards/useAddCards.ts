@@ -24,7 +24,7 @@ export function useAddCards(): AddCardsAction {
   function addCards(courseId: string, cards: readonly CardText[]): Promise<boolean> {
     setIsAdding(true);
     return runDatabaseAction(async (database) => {
-      const existingCards = await indexCardsByFront(await database.listCards(courseId), clock);
+      const existingCards = await indexCardsByFront(await database.listCardsWithoutItems(courseId), clock);
       const newCards = cards
         .filter(({ front }) => !existingCards.has(getDuplicateKey(front)))
         .map((card) => ({ ...card, sourceKey: createUuid() }));

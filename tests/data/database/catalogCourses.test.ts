@@ -81,6 +81,14 @@ test('leaving a course removes its cards, and enrolling again brings its progres
   expect(database.getStudyOverview(START_TIME).total.studiedCount).toBe(2);
 });
 
+test('an update of the course that arrives while the user is leaving does not enroll again', async () => {
+  const { database } = await openEnrolledDevice();
+
+  await Promise.all([database.leaveCourse(courseId), database.updateEnrollment(courseId, { version: 2 })]);
+
+  expect(database.getSnapshot().courses).toEqual([]);
+});
+
 test('a premium course locks offline when the intro ends, and keeps its progress', async () => {
   const { database, device } = await openEnrolledDevice({ premium: true });
   expect(database.getStudyOverview(INTRO_ENDS_AT - 1)).toMatchObject({
