@@ -63,10 +63,11 @@ test('cards of another language are left out', async () => {
 });
 
 test('a premium course gives words only until it locks', async () => {
-  const { database } = await openStudyDevice();
+  const { database, clock } = await openStudyDevice();
   const courseId = await addCatalogCourse(database, { premium: true, langTo: 'es' });
   await database.gradeCard({ courseId, cardId: 'catalog-card-0', grade: 1, elapsedMs: 1000 });
 
   expect(await listPracticeWords(database, 'es', START_TIME)).toEqual(['word 0']);
-  expect(await listPracticeWords(database, 'es', START_TIME + 4 * DAY_MS)).toEqual([]);
+  clock.setTime(START_TIME + 4 * DAY_MS);
+  expect(await listPracticeWords(database, 'es', clock.getTime())).toEqual([]);
 });
