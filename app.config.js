@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const { version } = require('./package.json');
@@ -16,6 +17,18 @@ function resolvePath(relativePath) {
   return path.join(__dirname, relativePath);
 }
 
+/**
+ * @param {string} lang
+ * @returns {string}
+ */
+function readMicrophonePrompt(lang) {
+  return require(`./locales/${lang}.json`).permissions.microphone;
+}
+
+const UI_LANGUAGES = readdirSync(resolvePath('locales'))
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => path.basename(fileName, '.json'));
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Wordtide',
@@ -26,6 +39,12 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolvePath('assets/icon.png'),
+  locales: Object.fromEntries(
+    UI_LANGUAGES.map((lang) => [
+      lang === 'zh' ? 'zh-Hans' : lang,
+      { ios: { NSMicrophoneUsageDescription: readMicrophonePrompt(lang) } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: 'app.wordtide',
     supportsTablet: true,
@@ -60,7 +79,7 @@ module.exports = {
     [
       'expo-audio',
       {
-        microphonePermission: 'Wordtide uses the microphone to translate and reply to what you say.',
+        microphonePermission: readMicrophonePrompt('en'),
         enableBackgroundPlayback: false,
       },
     ],

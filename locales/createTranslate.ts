@@ -11,9 +11,8 @@ export type Translate = (key: TranslationKey, params?: TranslationParams) => str
 const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
 
 export function createTranslate(locale: UiLanguage): Translate {
-  const loadMessages = MESSAGE_LOADERS[locale] ?? MESSAGE_LOADERS.en;
   const numberFormat = new Intl.NumberFormat(locale);
-  const i18n = new I18n({ [locale]: loadMessages() }, { locale });
+  const i18n = new I18n({ [locale]: MESSAGE_LOADERS[locale]() }, { locale });
 
   i18n.pluralization.register(locale, (_i18n, count) => [pluralRules[locale](count), 'other']);
 
