@@ -120,6 +120,7 @@ export class LocalState implements CheckpointServices {
     const previousCheckpoint = this.checkpoint;
     await commitCheckpoint(this.storage, checkpoint);
     this.checkpoint = checkpoint;
+    await this.clock.yieldToEventLoop();
     await this.runWithViewLock(async () => {
       try {
         if (answeredChanges) await this.outbox.removeChanges(answeredChanges);

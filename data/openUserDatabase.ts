@@ -6,6 +6,7 @@ import { forEachSlice } from './collections';
 import { type LocalDependencies, LocalState } from './LocalState';
 import { createCardOperations } from './operations/cardOperations';
 import { createCourseOperations } from './operations/courseOperations';
+import { createEnrollmentOperations } from './operations/enrollmentOperations';
 import { createImportOperations } from './operations/importOperations';
 import { parseInput } from './operations/operationContext';
 import { createProgressQueries } from './operations/progressQueries';
@@ -53,6 +54,7 @@ export async function openUserDatabase(dependencies: UserDatabaseDependencies): 
     ...createStudyQueueQueries(state),
     ...createReviewOperations(context),
     ...createCourseOperations(context),
+    ...createEnrollmentOperations(context),
     ...createCardOperations(context),
     ...createImportOperations(context),
 

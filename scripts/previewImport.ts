@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
@@ -7,17 +7,18 @@ import type { ImportPreview } from '@/data/import/importPreview';
 import { ImportTask } from '@/data/import/ImportTask';
 import { readImportFile } from '@/data/import/readImportSource';
 import { nodeSqlite } from '@/dev/fakes/nodeSqlite';
-import type { RandomAccessSource } from '@/services/documentPicker';
+import type { DocumentContent } from '@/services/documentPicker';
 
 async function previewFile(filePath: string): Promise<ImportPreview> {
   const handle = await open(filePath);
   try {
-    const file: RandomAccessSource = {
+    const file: DocumentContent = {
       sizeBytes: (await handle.stat()).size,
       async readRange(offset, length) {
         const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
         return buffer.subarray(0, bytesRead);
       },
+      readText: () => readFile(filePath, 'utf8'),
     };
     const task = new ImportTask({ getTime: Date.now, yieldToEventLoop: () => setImmediate() });
     return (await readImportFile(file, nodeSqlite, task)).preview;

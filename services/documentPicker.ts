@@ -4,7 +4,12 @@ export interface RandomAccessSource {
   readRange(offset: number, length: number): Promise<Uint8Array>;
 }
 
-export interface PickedDocument extends RandomAccessSource {
+export interface DocumentContent extends RandomAccessSource {
+  /** Decodes the whole document as UTF-8. Invalid bytes reject on iOS, and become U+FFFD elsewhere. */
+  readText(): Promise<string>;
+}
+
+export interface PickedDocument extends DocumentContent {
   readonly fileName: string;
   /** Releases the file handle and any temporary copy. The user's file is not changed. */
   close(): Promise<void>;

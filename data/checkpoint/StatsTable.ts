@@ -20,7 +20,7 @@ const monthSchema = z.custom<DeviceDailyStats[]>(
     value.every((stats) => typeof stats?.date === 'string' && Array.isArray(stats.courses)),
 );
 
-export function getMonth(date: LocalDate): string {
+function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
 }
 

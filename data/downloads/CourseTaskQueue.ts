@@ -1,5 +1,7 @@
 import pLimit, { type Limit } from 'p-limit';
 
+import { getOrCreate } from '@/data/collections';
+
 import { assertNotAborted } from './downloadError';
 
 /** Runs the tasks of one course in order, so that no two of them write its cards or files at once. */
@@ -16,10 +18,8 @@ export class CourseTaskQueue {
   }
 
   enqueueTask(courseId: string, task: (signal: AbortSignal) => Promise<void>): Promise<void> {
-    const runExclusively = this.queuesByCourseId.get(courseId) ?? pLimit(1);
-    const controller = this.controllersByCourseId.get(courseId) ?? new AbortController();
-    this.queuesByCourseId.set(courseId, runExclusively);
-    this.controllersByCourseId.set(courseId, controller);
+    const runExclusively = getOrCreate(this.queuesByCourseId, courseId, () => pLimit(1));
+    const controller = getOrCreate(this.controllersByCourseId, courseId, () => new AbortController());
 
     return runExclusively(() => {
       assertNotAborted(this.disposeSignal);

@@ -1,8 +1,9 @@
+import { forEachSlice } from '@/data/collections';
 import type { Clock } from '@/services/clock';
 
 export type AppendItems = (items: readonly unknown[]) => Promise<void>;
 
-const ITEMS_PER_CHUNK = 500;
+const ITEMS_PER_SLICE = 500;
 
 /** Writes one JSON object incrementally, with one array item per line. */
 export class JsonObjectWriter {
@@ -24,12 +25,11 @@ export class JsonObjectWriter {
     this.startProperty(name, '[');
     let itemSeparator = '';
     await produceItems(async (items) => {
-      for (let index = 0; index < items.length; index += ITEMS_PER_CHUNK) {
-        const lines = items.slice(index, index + ITEMS_PER_CHUNK).map((item) => JSON.stringify(item));
-        this.appendText(`${itemSeparator}\n${lines.join(',\n')}`);
+      await forEachSlice(this.clock, items, ITEMS_PER_SLICE, (slice) => {
+        this.appendText(`${itemSeparator}\n${slice.map((item) => JSON.stringify(item)).join(',\n')}`);
         itemSeparator = ',';
-        await this.clock.yieldToEventLoop();
-      }
+      });
+      await this.clock.yieldToEventLoop();
     });
     this.appendText(']');
   }

@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
+import { forEachSlice } from '@/data/collections';
 import { BASIC_NOTE_TYPE_NAME } from '@/data/import/text/ankiDirectives';
 import { FORMULA_PATTERN } from '@/data/import/text/formulaEscape';
 import type { CardText } from '@/domain/card';
 import type { Clock } from '@/services/clock';
 import type { SharedFile } from '@/services/sharing';
 
-const CARDS_PER_CHUNK = 500;
+const CARDS_PER_SLICE = 500;
 const LINE_END = '\r\n';
 /** Excel reads a CSV file as UTF-8 only if it starts with this mark. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -29,16 +30,13 @@ export function createCourseCsv(title: string, cards: readonly CardText[], clock
     mimeType: 'text/csv',
     async writeContent(appendText) {
       appendText(BYTE_ORDER_MARK + DIRECTIVE_LINES.join(LINE_END) + LINE_END);
-      for (let index = 0; index < cards.length; index += CARDS_PER_CHUNK) {
-        const rows = cards
-          .slice(index, index + CARDS_PER_CHUNK)
-          .map(({ front, back, example, note }) => [front, back, example, note]);
+      await forEachSlice(clock, cards, CARDS_PER_SLICE, (slice) => {
+        const rows = slice.map(({ front, back, example, note }) => [front, back, example, note]);
         // Quoting every cell also keeps a front that starts with # from being read as a comment.
         appendText(
           Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA_PATTERN, newline: LINE_END }) + LINE_END,
         );
-        await clock.yieldToEventLoop();
-      }
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { RandomAccessSource } from '@/services/documentPicker';
+import type { DocumentContent } from '@/services/documentPicker';
 import type { Sqlite } from '@/services/sqlite';
 
 import { readAnkiPackage } from './anki/readAnkiPackage';
@@ -48,7 +48,7 @@ export async function readImportText(
 
 /** Detects the format from the content, because pickers and mail apps often change a file's extension. */
 export async function readImportFile(
-  file: RandomAccessSource,
+  file: DocumentContent,
   sqlite: Sqlite,
   task: ImportTask,
 ): Promise<ImportSource> {

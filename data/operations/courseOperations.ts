@@ -1,27 +1,15 @@
-import { removeCatalogCards, storeCatalogCards } from '@/data/checkpoint/storeCatalogCards';
-import type { CatalogCards, UserDatabase } from '@/data/userDatabase';
-import { UserDatabaseError } from '@/data/userDatabaseError';
-import { courseMetadataSchema } from '@/domain/course';
+import type { UserDatabase } from '@/data/userDatabase';
 import type { Change, ChangeOfType } from '@/domain/sync/changes';
-import type { Enrollment, OwnCourse } from '@/domain/sync/documents';
+import type { OwnCourse } from '@/domain/sync/documents';
 import { createFieldPatch } from '@/domain/sync/fieldPatch';
 
-import { type OperationContext, parseInput, requireOwnCourse } from './operationContext';
+import { listEnrollmentChanges } from './enrollmentOperations';
+import { type OperationContext, requireOwnCourse } from './operationContext';
 
 type CourseOperations = Pick<
   UserDatabase,
-  | 'createCourse'
-  | 'updateCourse'
-  | 'deleteCourse'
-  | 'setCourseReversed'
-  | 'enrollInCourse'
-  | 'updateEnrollment'
-  | 'leaveCourse'
-  | 'appendCatalogCards'
-  | 'replaceCatalogCards'
+  'createCourse' | 'updateCourse' | 'deleteCourse' | 'setCourseReversed'
 >;
-
-const courseVersionSchema = courseMetadataSchema.pick({ id: true, version: true });
 
 function listCourseChanges(
   course: OwnCourse,
@@ -32,27 +20,8 @@ function listCourseChanges(
   return patch ? [{ type: 'updateCourse', courseId: course.id, ...patch }] : [];
 }
 
-function listEnrollmentChanges(
-  enrollment: Enrollment,
-  fields: ChangeOfType<'updateEnrollment'>['fields'],
-  now: number,
-): Change[] {
-  const patch = createFieldPatch(enrollment, fields, now);
-  return patch ? [{ type: 'updateEnrollment', enrollment, ...patch }] : [];
-}
-
 export function createCourseOperations({ state, commitChanges }: OperationContext): CourseOperations {
   const { clock } = state;
-
-  function validateCatalogCards({ courseId, version }: CatalogCards): void {
-    parseInput(courseVersionSchema, { id: courseId, version });
-    if (state.view.courses.has(courseId)) {
-      throw new UserDatabaseError(
-        'invalid_input',
-        `Expected a catalog course, received own course ${courseId}`,
-      );
-    }
-  }
 
   return {
     createCourse: (fields) =>
@@ -82,56 +51,6 @@ export function createCourseOperations({ state, commitChanges }: OperationContex
             ? listEnrollmentChanges(enrollment, { isReversed }, clock.getTime())
             : listCourseChanges(requireOwnCourse(view, courseId), { isReversed }, clock.getTime()),
         );
-      }),
-
-    enrollInCourse: (metadata) =>
-      state.runExclusive((view) => {
-        const now = clock.getTime();
-        const fields = { course: parseInput(courseMetadataSchema, metadata), isActive: true };
-        const existingEnrollment = view.enrollments.get(metadata.id);
-        if (existingEnrollment) return commitChanges(listEnrollmentChanges(existingEnrollment, fields, now));
-
-        const enrollment = {
-          ...fields,
-          courseId: metadata.id,
-          startedAt: now,
-          isReversed: false,
-          fieldStamps: {},
-        };
-        return commitChanges([{ type: 'updateEnrollment', enrollment, fields, stamp: now }]);
-      }),
-
-    updateEnrollment: (courseId, changes) =>
-      state.runExclusive(async (view) => {
-        const enrollment = view.enrollments.get(courseId);
-        if (!enrollment?.isActive) return;
-        const course = parseInput(courseMetadataSchema, { ...enrollment.course, ...changes });
-        await commitChanges(listEnrollmentChanges(enrollment, { course }, clock.getTime()));
-      }),
-
-    async leaveCourse(courseId) {
-      await state.runExclusive((view) => {
-        const enrollment = view.enrollments.get(courseId);
-        if (!enrollment)
-          throw new UserDatabaseError('not_found', `No enrollment has the course id ${courseId}`);
-        return commitChanges(listEnrollmentChanges(enrollment, { isActive: false }, clock.getTime()));
-      });
-      // The user has left either way, so a failure here only leaves unused files.
-      await state
-        .updateCheckpoint((checkpoint) => removeCatalogCards(state, checkpoint, courseId))
-        .catch((error: unknown) => console.warn(`Could not remove the cards of course ${courseId}`, error));
-    },
-
-    appendCatalogCards: (page) =>
-      state.updateCheckpoint((checkpoint) => {
-        validateCatalogCards(page);
-        return storeCatalogCards(state, checkpoint, page);
-      }),
-
-    replaceCatalogCards: (content) =>
-      state.updateCheckpoint((checkpoint) => {
-        validateCatalogCards(content);
-        return storeCatalogCards(state, removeCatalogCards(state, checkpoint, content.courseId), content);
       }),
   };
 }

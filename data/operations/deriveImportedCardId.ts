@@ -7,5 +7,6 @@ import { encodeId } from '@/domain/ids';
  * `deriveId` would take two thirds of an import's time, and a collision here cannot affect another account.
  */
 export function deriveImportedCardId(courseId: string, sourceKey: string): string {
-  return encodeId(new Uint8Array(murmur128(JSON.stringify([courseId, sourceKey]))));
+  const bytes = new TextEncoder().encode(JSON.stringify([courseId, sourceKey]));
+  return encodeId(new Uint8Array(murmur128(bytes.buffer)));
 }

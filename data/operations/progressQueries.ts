@@ -15,8 +15,8 @@ type ProgressQueries = Pick<
   'listReviewItems' | 'getReviewItems' | 'listScheduledCards' | 'countCardsDueBefore' | 'countCardsByMaturity'
 >;
 
-const COURSES_PER_SLICE = 20;
-const ITEMS_PER_SLICE = 400;
+const COURSES_PER_SLICE = 10;
+const ITEMS_PER_SLICE = 200;
 
 /** `courseIds` defaults to every course. */
 export function listUnlockedCourseViews(state: LocalState, courseIds?: readonly string[]): CourseView[] {

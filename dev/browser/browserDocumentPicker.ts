@@ -12,6 +12,7 @@ export const browserDocumentPicker: DocumentPicker = {
       sizeBytes: file.size,
       readRange: async (offset, length) =>
         new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      readText: () => file.text(),
       close: () => Promise.resolve(),
     };
   },

@@ -1,5 +1,6 @@
-import { createMemorySource } from '@/data/import/createMemorySource';
 import type { DocumentPicker, PickedDocument } from '@/services/documentPicker';
+
+import { createMemoryDocument } from './createMemoryDocument';
 
 /** Returns the queued files in order, and behaves like a cancelled picker when the queue is empty. */
 export class FakeDocumentPicker implements DocumentPicker {
@@ -16,7 +17,7 @@ export class FakeDocumentPicker implements DocumentPicker {
     if (!file) return null;
     this.openDocumentCount += 1;
     return {
-      ...createMemorySource(file.bytes),
+      ...createMemoryDocument(file.bytes),
       fileName: file.fileName,
       close: async () => {
         this.openDocumentCount -= 1;

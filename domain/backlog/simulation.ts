@@ -51,9 +51,19 @@ export function createWorkload(
   };
 }
 
+// The search for a limit simulates the same reviews hundreds of times.
+const schedulesAfterPass = new WeakMap<Schedule, Schedule>();
+const schedulesAfterFailure = new WeakMap<Schedule, Schedule>();
+
 /** A failed card is repeated until it is passed. Only its first review counts against the daily limit. */
 function simulateReview(schedule: Schedule, isFailed: boolean): Schedule {
-  return scheduleReview(isFailed ? scheduleReview(schedule, 2, 0) : schedule, 3, 0);
+  const cache = isFailed ? schedulesAfterFailure : schedulesAfterPass;
+  let nextSchedule = cache.get(schedule);
+  if (!nextSchedule) {
+    nextSchedule = scheduleReview(isFailed ? scheduleReview(schedule, 2, 0) : schedule, 3, 0);
+    cache.set(schedule, nextSchedule);
+  }
+  return nextSchedule;
 }
 
 /**

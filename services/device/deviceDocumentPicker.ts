@@ -19,6 +19,7 @@ export const deviceDocumentPicker: DocumentPicker = {
         handle.offset = offset;
         return handle.readBytes(length);
       },
+      readText: () => cachedCopy.text(),
       async close() {
         handle.close();
         cachedCopy.delete();

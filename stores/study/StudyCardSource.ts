@@ -46,7 +46,9 @@ export class StudyCardSource {
   }
 
   async buildQueue(): Promise<SessionQueue> {
-    const entries = await this.dependencies.database.buildStudyQueue(this.options);
+    const { database, clock } = this.dependencies;
+    const entries = await database.buildStudyQueue(this.options);
+    await clock.yieldToEventLoop();
     return this.createQueue(
       entries.map(({ courseId, cardId, isNew }) => ({ courseId, cardId, kind: isNew ? 'new' : 'due' })),
     );

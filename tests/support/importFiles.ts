@@ -1,7 +1,7 @@
-import { createMemorySource } from '@/data/import/createMemorySource';
 import { ImportTask } from '@/data/import/ImportTask';
 import { readImportFile, readImportText } from '@/data/import/readImportSource';
 import { FakeClock } from '@/dev/fakes/FakeClock';
+import { createMemoryDocument } from '@/dev/fakes/createMemoryDocument';
 import { nodeSqlite } from '@/dev/fakes/nodeSqlite';
 
 export function createTask(options = {}) {
@@ -17,7 +17,7 @@ export class SteppingClock extends FakeClock {
 }
 
 export async function previewFile(content, task = createTask()) {
-  return (await readImportFile(createMemorySource(Buffer.from(content)), nodeSqlite, task)).preview;
+  return (await readImportFile(createMemoryDocument(Buffer.from(content)), nodeSqlite, task)).preview;
 }
 
 export async function previewText(text, options = {}) {

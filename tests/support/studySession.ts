@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { openUserDatabase } from '@/data/openUserDatabase';
-import { FakeClock } from '@/dev/fakes/FakeClock';
-import { FakeFileStorage } from '@/dev/fakes/FakeFileStorage';
-import { FakeKeyValueStorage } from '@/dev/fakes/FakeKeyValueStorage';
 import { FakeSyncBackend } from '@/dev/fakes/FakeSyncBackend';
 import { createStudyStore, TRANSITION_MS } from '@/stores/study/studyStore';
 import { createUserDataStore } from '@/stores/userDataStore';
 
+import { openLocalDevice } from './localDevice';
 import { CATALOG_COURSE, START_TIME } from './syncFixtures';
-
-const USER_ID = 'user-1';
 
 /** The fakes do no I/O, so every pending promise has settled after one turn of the event loop. */
 export function flushPromises() {
@@ -20,17 +14,8 @@ export function flushPromises() {
 
 /** Opens a synced database on in-memory storage. Pass another device's `syncBackend` to share its account. */
 export async function openStudyDevice(syncBackend = new FakeSyncBackend(() => START_TIME)) {
-  const device = {
-    userId: USER_ID,
-    clock: new FakeClock(START_TIME),
-    keyValueStorage: new FakeKeyValueStorage(),
-    fileStorage: new FakeFileStorage(),
-    createUuid: randomUUID,
-    syncBackend,
-  };
-  const database = await openUserDatabase(device);
-  await database.sync();
-  return { ...device, database, account: syncBackend.getAccount(USER_ID) };
+  const { device, database, account } = await openLocalDevice({ syncBackend });
+  return { ...device, database, account };
 }
 
 export async function addCatalogCourse(database, overrides = {}) {

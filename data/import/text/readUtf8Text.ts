@@ -1,16 +1,17 @@
-import type { RandomAccessSource } from '@/services/documentPicker';
+import type { DocumentContent } from '@/services/documentPicker';
 
 import { ImportError } from '../ImportError';
 import { assertImportLimit } from '../importLimits';
 
-export async function readUtf8Text(file: RandomAccessSource): Promise<string> {
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+function throwEncodingError(cause?: unknown): never {
+  throw new ImportError('invalid_encoding', 'The file is not UTF-8 text. Save it as "CSV UTF-8".', { cause });
+}
+
+export async function readUtf8Text(file: DocumentContent): Promise<string> {
   assertImportLimit('text_too_large', file.sizeBytes);
-  const bytes = await file.readRange(0, file.sizeBytes);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw new ImportError('invalid_encoding', 'The file is not UTF-8 text. Save it as "CSV UTF-8".', {
-      cause: error,
-    });
-  }
+  const text = await file.readText().catch(throwEncodingError);
+  if (text.includes(REPLACEMENT_CHARACTER)) throwEncodingError();
+  return text;
 }

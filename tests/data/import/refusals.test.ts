@@ -132,3 +132,14 @@ describe('a decompression bomb', () => {
     });
   });
 });
+
+test('text that the platform refuses to decode is reported as invalid_encoding', async () => {
+  const file = {
+    ...createMemorySource(Buffer.from('a,b')),
+    readText: () => Promise.reject(new Error('Code=264')),
+  };
+
+  await expect(readImportFile(file, nodeSqlite, createTask())).rejects.toMatchObject({
+    code: 'invalid_encoding',
+  });
+});
