@@ -52,5 +52,6 @@ runScript(async () => {
   const previewPort = await findFreePort();
   // The functions accept this origin for passkeys, whose relying party id cannot be an IP address.
   process.env.PREVIEW_URL = `http://localhost:${previewPort}`;
-  await runWithTemporaryBackend(() => runSuite(previewPort));
+  // Tests of concurrent calls use callAsUser, which does not go through the Functions emulator.
+  await runWithTemporaryBackend(() => runSuite(previewPort), { isSequential: true });
 });

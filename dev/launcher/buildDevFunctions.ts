@@ -7,6 +7,7 @@ export async function buildDevFunctions(): Promise<BuildContext> {
   const buildContext = await context({
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: ['dev/functions/index.ts'],
+    inject: ['dev/launcher/disableKeepAlive.ts'],
     outfile: 'dev/functions/lib/index.js',
     bundle: true,
     platform: 'node',

@@ -1,7 +1,7 @@
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { type EmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { type MessageServerOptions, startMessageServers } from '@/dev/messages/startMessageServers';
 
 import { buildDevFunctions } from './buildDevFunctions';
@@ -9,14 +9,13 @@ import { exportEmulatorEnvironment } from './emulatorEnvironment';
 import { findFreePort } from './findFreePort';
 import { checkEmulatorPrerequisites } from './prerequisites';
 import { ARTIFACTS_DIRECTORY } from './projectPaths';
-import { startEmulators } from './startEmulators';
+import { type EmulatorOptions, startEmulators } from './startEmulators';
 
-interface BackendOptions {
-  readonly host: string;
-  readonly ports: EmulatorPorts;
+interface BackendOptions extends Omit<EmulatorOptions, 'logStream'> {
   readonly logPath: string;
-  readonly dataDirectory?: string;
   readonly messageServers?: MessageServerOptions;
+  /** Rebuilds the functions when a source file changes, which restarts their processes. */
+  readonly watchesFunctions?: boolean;
 }
 
 function waitForTerminationSignal(): Promise<void> {
@@ -35,7 +34,7 @@ export async function runWithBackend(options: BackendOptions, task: () => Promis
   try {
     const functionsBuild = await buildDevFunctions();
     stopFunctions.push(() => functionsBuild.dispose());
-    await functionsBuild.watch();
+    if (options.watchesFunctions) await functionsBuild.watch();
     stopFunctions.push(await startMessageServers(options.messageServers));
 
     console.log(`Starting the emulators (log: ${path.relative(process.cwd(), options.logPath)})`);
@@ -49,12 +48,15 @@ export async function runWithBackend(options: BackendOptions, task: () => Promis
 }
 
 /** Runs `task` against empty emulators on free ports. */
-export async function runWithTemporaryBackend(task: () => Promise<void>): Promise<void> {
+export async function runWithTemporaryBackend(
+  task: () => Promise<void>,
+  options: Pick<EmulatorOptions, 'isSequential'> = {},
+): Promise<void> {
   const ports = {
     auth: await findFreePort(),
     firestore: await findFreePort(),
     functions: await findFreePort(),
   };
   const logPath = path.join(ARTIFACTS_DIRECTORY, 'test-emulators.log');
-  await runWithBackend({ host: LOOPBACK_HOST, ports, logPath }, task);
+  await runWithBackend({ ...options, host: LOOPBACK_HOST, ports, logPath }, task);
 }

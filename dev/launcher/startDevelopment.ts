@@ -45,6 +45,7 @@ const backendOptions = {
   logPath: path.join(ARTIFACTS_DIRECTORY, 'dev-emulators.log'),
   dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data'),
   messageServers: { inboxPort: INBOX_PORT, printsMessages: true },
+  watchesFunctions: true,
 };
 
 runScript(() =>

@@ -8,6 +8,7 @@ import type { Writable } from 'node:stream';
 
 import { type EmulatorPorts, PROJECT_ID } from '@/dev/emulatorSettings';
 
+import { findFreePort } from './findFreePort';
 import { DEV_DIRECTORY } from './projectPaths';
 import { OFFLINE_ENVIRONMENT } from './runCommand';
 import { writeEmulatorConfig } from './writeEmulatorConfig';
@@ -18,6 +19,11 @@ export interface EmulatorOptions {
   readonly logStream: Writable;
   /** Where data is kept between runs. Without it, the emulators start empty. */
   readonly dataDirectory?: string;
+  /**
+   * Runs all functions in one process, one call at a time and without timeouts. By default, the emulator
+   * starts a process of about 200 MB for each function and for each concurrent call.
+   */
+  readonly isSequential?: boolean;
 }
 
 /** A fresh `motd.fetched` value stops the CLI from requesting its message of the day. */
@@ -43,7 +49,7 @@ function waitUntilReady(cliProcess: ChildProcessWithoutNullStreams): Promise<voi
 
 /** Starts the Auth, Firestore and Functions emulators. Resolves to the function that stops them. */
 export async function startEmulators(options: EmulatorOptions): Promise<() => Promise<void>> {
-  const { host, ports, logStream, dataDirectory } = options;
+  const { host, ports, logStream, dataDirectory, isSequential } = options;
   const configPath = await writeEmulatorConfig(host, ports);
   const cliDirectory = await createCliDirectory();
   const cliArguments = [
@@ -58,6 +64,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<() => Pr
     await mkdir(dataDirectory, { recursive: true });
     cliArguments.push('--import', dataDirectory, '--export-on-exit');
   }
+  if (isSequential) cliArguments.push('--inspect-functions', String(await findFreePort()));
 
   const cliProcess = spawn('firebase', ['emulators:start', ...cliArguments], {
     cwd: DEV_DIRECTORY,
