@@ -30,3 +30,15 @@ export type TextVariant = keyof typeof TYPE_SCALE;
 
 /** Limits on the system text size: one for running text, one for titles and fixed-size controls. */
 export const MAX_FONT_SCALE = { regular: 2, constrained: 1.35 } as const;
+
+/** As in the systems' own text styles, larger text grows less, and the variants keep their order of size. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: MAX_FONT_SCALE.constrained,
+  title: MAX_FONT_SCALE.constrained,
+  heading: 1.55,
+  subheading: 1.8,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE.regular;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhoneticReading } from '@/components/cards/PhoneticReading';
 import { SpeakerButton } from '@/components/SpeakerButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card as CardFrame } from '@/components/ui/Card';
@@ -22,11 +23,7 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
           <AppText selectable variant="subheading" lang={langTo}>
             {card.front}
           </AppText>
-          {!!card.phoneticReading && (
-            <AppText color="textMuted" lang={langTo}>
-              {card.phoneticReading}
-            </AppText>
-          )}
+          <PhoneticReading text={card.phoneticReading} lang={langTo} />
         </View>
         <SpeakerButton text={getSpokenFront(card, course)} lang={langTo} uri={media?.audioUri} />
       </View>
@@ -54,5 +51,5 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
 
 const styles = StyleSheet.create({
   frontRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  front: { flex: 1 },
+  front: { flex: 1, alignItems: 'flex-start' },
 });

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useI18n } from '@/contexts/I18nContext';
 import type { Card } from '@/domain/card';
+import type { UserCourse } from '@/domain/course';
 import { useDeleteCards } from '@/hooks/useDeleteCards';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 
 type CardActionSheetProps = {
   target: { card: Card; index: number } | null;
-  canMove: boolean;
+  course: UserCourse;
   onClose: () => void;
   onEdit: (card: Card) => void;
   onMove: (card: Card, index: number) => void;
@@ -16,7 +17,7 @@ type CardActionSheetProps = {
 
 export function CardActionSheet({
   target,
-  canMove,
+  course,
   onClose,
   onEdit,
   onMove,
@@ -32,12 +33,13 @@ export function CardActionSheet({
       isVisible={sheet.isVisible}
       onClose={onClose}
       title={card.front}
+      titleLang={course.langTo}
       actions={[
         { label: t('courseEditor.card.edit'), icon: 'create-outline', onPress: () => onEdit(card) },
         {
           label: t('courseEditor.card.move'),
           icon: 'swap-vertical',
-          isDisabled: !canMove,
+          isDisabled: course.cardCount < 2,
           onPress: () => onMove(card, index),
         },
         {

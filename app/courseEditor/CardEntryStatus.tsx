@@ -7,11 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CardText } from '@/domain/card';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type CardEntryStatusProps = { lastAddedCard: CardText | undefined; cardCount: number };
 
 export function CardEntryStatus({ lastAddedCard, cardCount }: CardEntryStatusProps): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
@@ -21,7 +23,7 @@ export function CardEntryStatus({ lastAddedCard, cardCount }: CardEntryStatusPro
           <AppText variant="captionStrong" color="success" numberOfLines={1} style={styles.message}>
             {t('courseEditor.entry.added', { front: lastAddedCard.front })}
           </AppText>
-          <Badge label={t('common.cardCount', { count: cardCount })} />
+          {!isLargeText && <Badge label={t('common.cardCount', { count: cardCount })} />}
         </>
       ) : (
         <AppText variant="caption" color="textMuted" style={styles.message}>

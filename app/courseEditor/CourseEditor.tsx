@@ -120,7 +120,7 @@ export function CourseEditor({ course, isNewCourse }: CourseEditorProps): ReactE
       />
       <CardActionSheet
         target={cardMenuTarget}
-        canMove={course.cardCount > 1}
+        course={course}
         onClose={() => setCardMenuTarget(null)}
         onEdit={(card) => setOpenForm({ kind: 'card', cardId: card.id })}
         onMove={selectCard}

@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { parseCardIndex } from './parseCardIndex';
@@ -33,7 +34,9 @@ export function ReorderToolbar({ index, cardCount, onMove, onDone }: ReorderTool
   const { t } = useI18n();
   const [typedText, setTypedText] = useState<string | null>(null);
   const typedIndex = parseCardIndex(typedText ?? '', cardCount);
-  const isTypedTextInvalid = Boolean(typedText) && typedIndex === null;
+  const errorText =
+    typedText && typedIndex === null ? t('courseEditor.move.positionRange', { limit: cardCount }) : null;
+  useAnnouncement(errorText);
   useHardwareBack(onDone, useIsFocused());
 
   function moveCard(targetIndex: number | null): void {
@@ -61,15 +64,8 @@ export function ReorderToolbar({ index, cardCount, onMove, onDone }: ReorderTool
   return (
     <>
       <View style={styles.row}>
-        <AppText
-          accessibilityLiveRegion="polite"
-          variant="caption"
-          color={isTypedTextInvalid ? 'danger' : 'textMuted'}
-          style={styles.fill}
-        >
-          {isTypedTextInvalid
-            ? t('courseEditor.move.positionRange', { limit: cardCount })
-            : t('courseEditor.move.hint')}
+        <AppText variant="caption" color={errorText ? 'danger' : 'textMuted'} style={styles.fill}>
+          {errorText ?? t('courseEditor.move.hint')}
         </AppText>
         <Button
           label={t('common.done')}

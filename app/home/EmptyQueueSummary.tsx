@@ -2,35 +2,49 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUserData } from '@/hooks/useUserData';
 
-export function EmptyQueueSummary(): ReactElement {
+type Summary = { icon: IconName; title: string; message: string };
+
+function useSummary(): Summary {
   const { t } = useI18n();
   const { total, today } = useUserData((state) => state.overview);
-  const hasCards = total.studiedCount + total.unseenCount > 0;
+  const lockedCourse = useUserData(({ courses, overview }) =>
+    courses.find(({ id }) => overview.byCourseId.get(id)?.isLocked),
+  );
 
-  function getTitle(): string {
-    if (!hasCards) return t('home.review.noCardsTitle');
-    // A backlog plan can end the day's reviews while cards are still due.
-    return t(total.totalDueCount > 0 ? 'home.review.planDoneTitle' : 'home.review.doneTitle');
-  }
-
-  function getMessage(): string {
-    if (!hasCards) return t('home.review.noCardsMessage');
+  function getDoneMessage(): string {
     if (total.dueLaterTodayCount > 0) return t('home.review.dueLater', { count: total.dueLaterTodayCount });
     if (today.reviewCount > 0) return t('home.review.reviewedToday', { count: today.reviewCount });
     return t('home.review.doneMessage');
   }
 
+  if (total.studiedCount + total.unseenCount > 0) {
+    // A backlog plan can end the day's reviews while cards are still due.
+    const title = t(total.totalDueCount > 0 ? 'home.review.planDoneTitle' : 'home.review.doneTitle');
+    return { icon: 'checkmark-circle', title, message: getDoneMessage() };
+  }
+  if (lockedCourse) {
+    const title = t('study.locked.title', { title: lockedCourse.title });
+    return { icon: 'lock-closed', title, message: t('cardBrowser.locked.message') };
+  }
+  return { icon: 'albums', title: t('home.review.noCardsTitle'), message: t('home.review.noCardsMessage') };
+}
+
+export function EmptyQueueSummary(): ReactElement {
+  const { icon, title, message } = useSummary();
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible style={styles.summary}>
-      <Icon name={hasCards ? 'checkmark-circle' : 'albums'} size={44} color="accent" />
+      {!isLargeText && <Icon name={icon} size={44} color="accent" />}
       <View style={styles.labels}>
-        <AppText variant="heading">{getTitle()}</AppText>
-        <AppText color="textMuted">{getMessage()}</AppText>
+        <AppText variant="heading">{title}</AppText>
+        <AppText color="textMuted">{message}</AppText>
       </View>
     </View>
   );

@@ -58,14 +58,12 @@ export function HomeScreen(): ReactElement {
           <Entrance index={2}>
             <CoursesInProgress />
           </Entrance>
-          <RecommendedCourse />
         </>
       ) : (
-        <>
-          <RecommendedCourse />
-          <HomeEmptyState />
-        </>
+        <HomeEmptyState />
       )}
+      {/* Loads from the server, so it comes last, where its arrival moves none of the buttons above. */}
+      <RecommendedCourse />
       {!isSyncStatusUrgent && <SyncStatusRow />}
     </Screen>
   );

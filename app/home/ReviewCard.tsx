@@ -42,7 +42,7 @@ export function ReviewCard(): ReactElement {
             label={dueLaterText}
             accessibilityHint={t('home.review.start')}
             icon="play-forward"
-            variant="secondary"
+            variant="ghost"
             size="compact"
             onPress={startEarlyReview}
           />
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
   count: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   number: { fontSize: 44, lineHeight: 52 },
-  actions: { gap: SPACING.sm },
+  actions: { gap: SPACING.xs },
 });

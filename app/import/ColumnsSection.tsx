@@ -13,6 +13,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import type { TextSource } from '@/data/import/readImportSource';
 import { assignColumnRole } from '@/data/import/text/assignColumnRole';
 import { COLUMN_ROLES, type ColumnRole, type TableColumn } from '@/data/import/text/textTable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ImportState } from '@/stores/importStore';
 
 import { TextFormatSection } from './TextFormatSection';
@@ -32,6 +33,7 @@ function formatSampleValues({ sampleValues }: TableColumn): string {
 
 export function ColumnsSection({ importState, source }: ColumnsSectionProps): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
   const [sheet, setSheet] = useState({ isVisible: false, columnIndex: 0 });
   const [isExpanded, setIsExpanded] = useState(false);
   const { columnRoles, table } = source;
@@ -63,16 +65,19 @@ export function ColumnsSection({ importState, source }: ColumnsSectionProps): Re
                 key={columnIndex}
                 title={getColumnName(columnIndex)}
                 subtitle={formatSampleValues(table.columns[columnIndex])}
+                value={isLargeText ? t(`import.columns.roles.${role}`) : undefined}
                 numberOfLines={1}
                 isDisabled={isUpdating}
                 onPress={() => setSheet({ isVisible: true, columnIndex })}
                 trailing={
                   <>
-                    <Badge
-                      label={t(`import.columns.roles.${role}`)}
-                      tone={role === 'ignored' ? 'neutral' : 'accent'}
-                      style={styles.roleBadge}
-                    />
+                    {!isLargeText && (
+                      <Badge
+                        label={t(`import.columns.roles.${role}`)}
+                        tone={role === 'ignored' ? 'neutral' : 'accent'}
+                        style={styles.roleBadge}
+                      />
+                    )}
                     <Icon name="chevron-down" size={18} color="textMuted" />
                   </>
                 }

@@ -2,8 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { useDialog } from '@/contexts/DialogContext';
-import { useI18n } from '@/contexts/I18nContext';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
@@ -12,8 +11,7 @@ import { SourceStep } from './SourceStep';
 import { useImportState } from './useImportState';
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactElement {
-  const { t } = useI18n();
-  const { confirm } = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const importState = useImportState();
   const [pastedText, setPastedText] = useState('');
   const { activity, source, result } = importState;
@@ -25,14 +23,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
     async ({ data }) => {
       if (isWorking) return importState.cancelActivity();
       if (source) return importState.discardSource();
-      const isConfirmed = await confirm({
-        title: t('common.discardChanges.title'),
-        message: t('common.discardChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      });
-      if (isConfirmed) navigation.dispatch(data.action);
+      if (await confirmDiscard()) navigation.dispatch(data.action);
     },
   );
 

@@ -7,15 +7,16 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ImportState } from '@/stores/importStore';
 
 export function ProgressStep({ importState }: { importState: ImportState }): ReactElement {
-  const { t, formatPercent } = useI18n();
+  const { t } = useI18n();
   const { activity, progress, fileName, cancelActivity } = importState;
   const stageLabel = t(
     `import.progress.${progress?.stage ?? (activity === 'saving' ? 'saving' : 'reading')}`,
   );
-  const fraction = progress?.fraction ?? 0;
+  useAnnouncement(stageLabel);
 
   return (
     <Screen
@@ -24,10 +25,8 @@ export function ProgressStep({ importState }: { importState: ImportState }): Rea
       contentStyle={styles.content}
       footer={<Button label={t('common.cancel')} variant="secondary" onPress={cancelActivity} />}
     >
-      <ProgressRing progress={fraction} size={132} accessibilityLabel={stageLabel}>
-        <AppText variant="heading">{formatPercent(fraction)}</AppText>
-      </ProgressRing>
-      <AppText variant="subheading" align="center" accessibilityLiveRegion="polite">
+      <ProgressRing progress={progress?.fraction ?? 0} size={132} accessibilityLabel={stageLabel} />
+      <AppText variant="subheading" align="center">
         {stageLabel}
       </AppText>
     </Screen>

@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
 import type { ImportResult } from '@/data/import/saveImport';
-import { useUserData } from '@/hooks/useUserData';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useUserCourse } from '@/hooks/useUserCourse';
 
 interface ResultStepProps {
   result: ImportResult;
@@ -17,12 +17,10 @@ interface ResultStepProps {
 
 export function ResultStep({ result, onStudy, onDone }: ResultStepProps): ReactElement {
   const { t } = useI18n();
-  const course = useUserData((state) => state.courses.find(({ id }) => id === result.courseId));
+  const course = useUserCourse(result.courseId);
   const title = t('import.result.added', { count: result.addedCount });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { joinLines } from '@/data/import/fitCardText';
 import type { PreviewCard } from '@/data/import/importPreview';
 import type { CourseFields } from '@/domain/course';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface SampleCardsSectionProps {
   cards: readonly PreviewCard[];
@@ -24,6 +25,9 @@ export function SampleCardsSection({
   onSwapSides,
 }: SampleCardsSectionProps): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, !isLargeText && styles.columns];
+  const cellStyle = !isLargeText && styles.cell;
   return (
     <>
       <SectionHeader
@@ -31,19 +35,19 @@ export function SampleCardsSection({
         action={onSwapSides && { label: t('import.columns.swapSides'), onPress: onSwapSides }}
       />
       <ListGroup>
-        <View style={styles.row}>
+        <View style={rowStyle}>
           {(['front', 'back'] as const).map((side) => (
-            <AppText key={side} variant="label" color="textMuted" style={styles.cell}>
+            <AppText key={side} variant="label" color="textMuted" style={cellStyle}>
               {t(`import.columns.roles.${side}`)}
             </AppText>
           ))}
         </View>
         {cards.slice(0, SAMPLE_CARD_COUNT).map(({ sourceKey, front, back, example, note }) => (
-          <View key={sourceKey} accessible style={styles.row}>
-            <AppText variant="bodyStrong" lang={langTo} numberOfLines={3} style={styles.cell}>
+          <View key={sourceKey} accessible style={rowStyle}>
+            <AppText variant="bodyStrong" lang={langTo} numberOfLines={3} style={cellStyle}>
               {front}
             </AppText>
-            <View style={styles.cell}>
+            <View style={cellStyle}>
               <AppText lang={langFrom} numberOfLines={3}>
                 {back}
               </AppText>
@@ -61,12 +65,7 @@ export function SampleCardsSection({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   cell: { flex: 1 },
 });

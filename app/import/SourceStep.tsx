@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import type { ImportState } from '@/stores/importStore';
 
@@ -45,15 +44,11 @@ export function SourceStep({ importState, pastedText, onChangePastedText }: Sour
     >
       {failure && <FailureBanner failure={failure} />}
       <Card>
-        <View style={styles.introduction}>
-          <IconTile icon="download-outline" />
-          <View style={styles.introductionText}>
-            <AppText variant="subheading">{t('import.source.fileTitle')}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {t('import.source.fileDescription')}
-            </AppText>
-          </View>
-        </View>
+        <CardHeading
+          icon="download-outline"
+          title={t('import.source.fileTitle')}
+          message={t('import.source.fileDescription')}
+        />
         <Button
           label={t('import.source.chooseFile')}
           icon="folder-open-outline"
@@ -93,7 +88,5 @@ export function SourceStep({ importState, pastedText, onChangePastedText }: Sour
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  introductionText: { flex: 1 },
   pasteInput: { minHeight: 120 },
 });

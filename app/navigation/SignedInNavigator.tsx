@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AssistantScreen } from '@/app/ai/assistant/AssistantScreen';
 import { ConversationScreen } from '@/app/ai/conversation/ConversationScreen';
@@ -26,12 +27,13 @@ import { StudyScreen } from '@/app/study/StudyScreen';
 import { useUserData } from '@/hooks/useUserData';
 
 import { renderScreenLayout } from './ScreenErrorBoundary';
-import { MODAL_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
+import { getModalOptions, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   const hasProfile = useUserData((state) => state.profile !== null);
   const isOnboarded = useUserData((state) => Boolean(state.profile?.onboardedAt));
+  const modalOptions = getModalOptions(useReducedMotion());
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
@@ -44,8 +46,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
           <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
           <Stack.Screen name="CardBrowser" component={CardBrowserScreen} />
-          <Stack.Screen name="Study" component={StudyScreen} options={MODAL_OPTIONS} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="Study" component={StudyScreen} options={modalOptions} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
           <Stack.Screen name="AccessCode" component={AccessCodeScreen} />
           <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
           <Stack.Screen name="ConversationSetup" component={ConversationSetupScreen} />

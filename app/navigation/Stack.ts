@@ -15,7 +15,6 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 };
 
 /** Not `presentation: 'modal'`: on iOS a native modal would cover the app's dialogs and toasts. */
-export const MODAL_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-};
+export function getModalOptions(isMotionReduced: boolean): NativeStackNavigationOptions {
+  return { animation: isMotionReduced ? 'fade' : 'slide_from_bottom', gestureEnabled: false };
+}

@@ -1,14 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useI18n } from '@/contexts/I18nContext';
-import { useUserStores } from '@/contexts/StoresContext';
 import { isBacklogPlanActive } from '@/domain/user';
+import { useDownloadsState } from '@/hooks/useDownloadsState';
 import { useProfile } from '@/hooks/useProfile';
+import { useUserCourse } from '@/hooks/useUserCourse';
 import { useUserData } from '@/hooks/useUserData';
 
 import { useLockedCourseNotice } from './useLockedCourseNotice';
@@ -19,12 +19,9 @@ export function EmptyQueueState({ courseId }: { courseId?: string }): ReactEleme
   const navigation = useNavigation();
   const { backlogPlan } = useProfile();
   const overview = useUserData((state) => state.overview);
-  const course = useUserData((state) => state.courses.find(({ id }) => id === courseId));
-  const { downloadsStore } = useUserStores();
-  const isFetchingCards = useStore(
-    downloadsStore,
-    (state) => !!courseId && state.loadingCourseIds.has(courseId),
-  );
+  const course = useUserCourse(courseId);
+  const loadMissingCards = useDownloadsState((state) => state.loadMissingCards);
+  const isFetchingCards = useDownloadsState((state) => !!courseId && state.loadingCourseIds.has(courseId));
   const lockedCourseNotice = useLockedCourseNotice(courseId);
   const counts = (course && overview.byCourseId.get(course.id)) ?? overview.total;
   const doneAction = { label: t('common.done'), onPress: navigation.goBack };
@@ -44,7 +41,7 @@ export function EmptyQueueState({ courseId }: { courseId?: string }): ReactEleme
         message={t('study.empty.notStoredMessage')}
         {...getActions({
           label: t('common.retry'),
-          onPress: () => downloadsStore.getState().loadMissingCards(),
+          onPress: loadMissingCards,
         })}
       />
     );

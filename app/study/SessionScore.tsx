@@ -12,6 +12,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { MINUTE_MS } from '@/domain/localDate';
 import { getRecallRate, type SessionTotals } from '@/domain/studySession/sessionTotals';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TranslationKey } from '@/locales';
 
 const EXCELLENT_RECALL_RATE = 0.8;
@@ -24,6 +25,7 @@ function getHeadlineKey(recallRate: number): TranslationKey {
 
 export function SessionScore({ totals }: { totals: SessionTotals }): ReactElement {
   const { t } = useI18n();
+  const tileStyle = useIsLargeText() && styles.fullWidthTile;
   const { recalledCount, failedCount, elapsedMs } = totals;
   const recallRate = getRecallRate(totals);
   const headline = t(getHeadlineKey(recallRate));
@@ -48,12 +50,14 @@ export function SessionScore({ totals }: { totals: SessionTotals }): ReactElemen
           label={t('study.summary.recallRate')}
           icon="checkmark-circle"
           tone="success"
+          style={tileStyle}
         />
         <StatTile
           value={failedCount}
           label={t('study.summary.failed')}
           icon="repeat"
           tone={failedCount > 0 ? 'warning' : 'neutral'}
+          style={tileStyle}
         />
       </Entrance>
     </>
@@ -61,7 +65,8 @@ export function SessionScore({ totals }: { totals: SessionTotals }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  score: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: SPACING.md },
+  score: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
   headline: { marginTop: SPACING.lg },
-  tiles: { flexDirection: 'row', gap: SPACING.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  fullWidthTile: { minWidth: '100%' },
 });

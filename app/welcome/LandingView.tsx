@@ -16,6 +16,7 @@ import { useAppStores } from '@/contexts/StoresContext';
 import type { CredentialsMode } from '@/domain/credentials';
 import { UI_LANGUAGES } from '@/domain/languages';
 import { useAuthSession } from '@/hooks/useAuthSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePreferences } from '@/hooks/usePreferences';
 import { ENDONYMS } from '@/locales/languageNames';
 
@@ -30,6 +31,7 @@ export function LandingView({
   const { changeUiLanguage } = usePreferences();
   const { isAuthSessionExpired } = useAuthSession();
   const { isAccountDeleted } = useStore(useAppStores().accountDeletionStore);
+  const isLargeText = useIsLargeText();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
 
   return (
@@ -64,7 +66,7 @@ export function LandingView({
         <Banner tone="warning" message={t('welcome.sessionExpired')} />
       )}
       <View style={styles.content}>
-        <WelcomeIllustration />
+        {!isLargeText && <WelcomeIllustration />}
         <Entrance index={4} style={styles.introduction}>
           <AppText accessibilityRole="header" variant="display" align="center">
             {t('welcome.headline')}

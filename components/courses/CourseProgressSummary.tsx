@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type CourseProgressSummaryProps = { course: UserCourse; counts: CourseCounts; title?: string };
 
@@ -20,17 +21,20 @@ export function CourseProgressSummary({
   title = course.title,
 }: CourseProgressSummaryProps): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
   const { cardCount } = course;
 
   return (
     <View style={styles.summary}>
-      <ProgressRing
-        progress={studiedCount / cardCount}
-        tone={isLocked ? 'warning' : 'accent'}
-        accessibilityLabel={t('home.courses.progress')}
-      >
-        {isLocked ? <Icon name="lock-closed" size={18} color="warning" /> : undefined}
-      </ProgressRing>
+      {!isLargeText && (
+        <ProgressRing
+          progress={studiedCount / cardCount}
+          tone={isLocked ? 'warning' : 'accent'}
+          accessibilityLabel={t('home.courses.progress')}
+        >
+          {isLocked ? <Icon name="lock-closed" size={18} color="warning" /> : undefined}
+        </ProgressRing>
+      )}
       <View style={styles.details}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}

@@ -18,6 +18,7 @@ type ActionSheetProps = {
   isVisible: boolean;
   onClose: () => void;
   title: string;
+  titleLang?: string;
   actions: readonly SheetAction[];
 };
 

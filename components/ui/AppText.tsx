@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from '@/constants/typography';
+import { getMaxFontScale, TYPE_SCALE, type TextVariant } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getTextDirection, type TextDirection } from '@/domain/languages';
@@ -22,6 +22,9 @@ const DIRECTION_STYLES: Record<TextDirection, TextStyle> = {
   rtl: { direction: 'rtl', writingDirection: 'rtl', letterSpacing: 0 },
 };
 
+/** `textTransform` ignores the text's language, so it would drop the dot of a Turkish i and keep Greek accents. */
+const SPECIAL_CASING_LANGUAGES = ['el', 'tr'];
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -33,17 +36,17 @@ export function AppText({
   const { colors } = useTheme();
   const { locale } = useI18n();
   const language = lang ?? locale;
-  const isLargeText = variant === 'display' || variant === 'title';
 
   return (
     <Text
       accessibilityLanguage={language}
-      maxFontSizeMultiplier={isLargeText ? MAX_FONT_SCALE.constrained : MAX_FONT_SCALE.regular}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         TYPE_SCALE[variant],
         DIRECTION_STYLES[getTextDirection(language)],
         { color: colors[color], textAlign: align },
+        SPECIAL_CASING_LANGUAGES.includes(language) && { textTransform: 'none' },
         // iOS does not scale `lineHeight`, so in a frame that rounding made shorter the font drops to 4 pt.
         textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,

@@ -37,5 +37,5 @@ export function Badge({ label, tone = 'neutral', colorPair, icon, style }: Badge
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   badge: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: 8 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

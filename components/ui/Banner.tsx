@@ -1,10 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONE_ICONS } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -31,15 +33,15 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger' || tone === 'warning';
 
-  useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
-  }, [isAlert, title, message]);
+  const spokenText = title ? `${title}. ${message}` : message;
+  useAnnouncement(isAlert || tone === 'success' ? spokenText : null);
 
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: background }, style]}>
-      <Icon name={icon} size={20} tint={foreground} />
+      {!isLargeText && <Icon name={icon} size={20} tint={foreground} />}
       <View style={styles.body}>
         <View accessible accessibilityRole={isAlert ? 'alert' : undefined}>
           {!!title && <AppText variant="captionStrong">{title}</AppText>}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
@@ -17,6 +18,7 @@ import { Scrim } from './Scrim';
 
 type BottomSheetProps = AppModalProps & {
   title: string;
+  titleLang?: string;
   footer?: ReactNode;
   /** When false the sheet takes its full height and `children` must scroll by itself. */
   isScrollable?: boolean;
@@ -24,6 +26,7 @@ type BottomSheetProps = AppModalProps & {
 
 export function BottomSheet({
   title,
+  titleLang,
   footer,
   isScrollable = true,
   children,
@@ -49,7 +52,14 @@ export function BottomSheet({
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <AppText accessibilityRole="header" variant="subheading" numberOfLines={2} style={styles.fill}>
+            <AppText
+              accessibilityRole="header"
+              variant="subheading"
+              lang={titleLang}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton
@@ -93,11 +103,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  title: { flexShrink: 1 },
   closeButton: { backgroundColor: colors.surface },
   body: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
   scrollContent: { paddingBottom: SPACING.lg },

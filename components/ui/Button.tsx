@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { DISABLED_STYLE, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -47,6 +48,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -58,13 +60,16 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        isLargeText && styles.narrowPadding,
         background && { backgroundColor: colors[background] },
         isDisabled && DISABLED_STYLE,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={size === 'regular' ? 20 : 18} color={foreground} />}
+      {!isLoading && !isLargeText && icon && (
+        <Icon name={icon} size={size === 'regular' ? 20 : 18} color={foreground} />
+      )}
       <AppText
         variant={size === 'regular' ? 'bodyStrong' : 'captionStrong'}
         color={foreground}
@@ -83,9 +88,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    minWidth: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.sm,
   },
   regular: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.md },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADIUS.sm },
+  narrowPadding: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

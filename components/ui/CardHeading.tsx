@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -11,9 +12,11 @@ import { IconTile } from './IconTile';
 type CardHeadingProps = { icon: IconName; tone?: Tone; title: string; message: string };
 
 export function CardHeading({ icon, tone, title, message }: CardHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible style={styles.heading}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.labels}>
         <AppText variant="subheading">{title}</AppText>
         <AppText variant="caption" color="textMuted">

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { DURATION_MS } from '@/constants/motion';
 import type { AlertOptions, ConfirmOptions } from '@/contexts/DialogContext';
 import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { AnimatedView } from './AnimatedView';
@@ -32,30 +33,24 @@ export function Dialog({
   const cancelDialog = (): void => onResult(false);
   useHardwareBack(cancelDialog);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View onAccessibilityEscape={cancelDialog} style={styles.overlay}>
       <Scrim onPress={cancelDialog} />
       <AnimatedView role="alertdialog" animation="zoomIn" durationMs={DURATION_MS.fast} style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.summary}>
-            {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />}
-            <AppText accessibilityRole="header" variant="subheading" align="center">
-              {title}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+          {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />}
+          <AppText accessibilityRole="header" variant="subheading" align="center">
+            {title}
+          </AppText>
+          {!!message && (
+            <AppText color="textMuted" align="center">
+              {message}
             </AppText>
-            {!!message && (
-              <AppText color="textMuted" align="center">
-                {message}
-              </AppText>
-            )}
-          </View>
+          )}
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             label={confirmLabel ?? t('common.ok')}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -64,7 +59,7 @@ export function Dialog({
           {confirmLabel !== undefined && (
             <Button label={cancelLabel ?? t('common.cancel')} variant="ghost" onPress={cancelDialog} />
           )}
-        </ScrollView>
+        </View>
       </AnimatedView>
     </View>
   );
@@ -76,11 +71,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xl,
+    padding: SPACING.lg,
   },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 344,
     maxHeight: '88%',
     borderRadius: RADIUS.xl,
     borderWidth: 1,
@@ -88,6 +83,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.medium,
   },
-  content: { gap: SPACING.xs, padding: 20 },
-  summary: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  summary: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
+  buttons: { gap: SPACING.xs, padding: 20 },
 }));

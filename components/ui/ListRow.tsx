@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewSty
 
 import { SPACING } from '@/constants/layout';
 import { DISABLED_STYLE, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -45,10 +46,11 @@ export function ListRow({
   style,
   ...containerProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isDisabled && DISABLED_STYLE, style];
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
       {leading}
       <View style={styles.labels}>
         <AppText
@@ -71,8 +73,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {!!value && isLargeText && (
+          <AppText color="textMuted" style={styles.label}>
+            {value}
+          </AppText>
+        )}
       </View>
-      {!!value && (
+      {!!value && !isLargeText && (
         <AppText color="textMuted" style={styles.value}>
           {value}
         </AppText>
@@ -91,7 +98,9 @@ export function ListRow({
   return (
     <Touchable {...containerProps} onPress={onPress} disabled={isDisabled} style={rowStyle}>
       {content}
-      {trailing === undefined && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {trailing === undefined && (
+        <Icon name="chevron-forward" size={18} color="textMuted" style={styles.chevron} />
+      )}
     </Touchable>
   );
 }
@@ -108,4 +117,6 @@ const styles = StyleSheet.create({
   labels: { flex: 1, alignItems: 'flex-start' },
   label: { maxWidth: '100%' },
   value: { maxWidth: '42%' },
+  // The glyph is narrower than its box.
+  chevron: { marginHorizontal: -SPACING.xs },
 });

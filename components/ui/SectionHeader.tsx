@@ -20,8 +20,15 @@ export function SectionHeader({ title, action, style }: SectionHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.md },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
+    paddingTop: SPACING.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
   // The negative margin keeps the header's height independent of the action.
-  action: { maxWidth: '60%', marginVertical: -SPACING.md, paddingHorizontal: SPACING.xs },
+  action: { maxWidth: '100%', marginVertical: -SPACING.md, paddingHorizontal: SPACING.xs },
 });

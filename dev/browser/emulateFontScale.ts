@@ -8,8 +8,8 @@ interface ForwardRefComponent {
 }
 
 function getScaledStyle(props: TextProps, fontScale: number): TextStyle {
-  const { allowFontScaling = true, maxFontSizeMultiplier = Infinity, style } = props;
-  const multiplier = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+  const { allowFontScaling = true, maxFontSizeMultiplier, style } = props;
+  const multiplier = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
   const { fontSize, lineHeight } = StyleSheet.flatten([style]);
   return { fontSize: fontSize && fontSize * multiplier, lineHeight: lineHeight && lineHeight * multiplier };
 }

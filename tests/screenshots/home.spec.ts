@@ -2,14 +2,30 @@ import { expect, test } from '@playwright/test';
 
 import { DAY_MS } from '@/domain/localDate';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
+import { importTestCourse } from '@/tests/support/catalog';
 import { createStudiedCourse } from '@/tests/support/createStudiedCourse';
 
-import { captureScreen, t } from './captureScreen';
+import { t } from './captureScreen';
+import { captureScrolledTo, captureWithTestId, captureWithText, suspendRequests } from './pageActions';
 
 /** Spreads `reviewCount` reviews over the five days before today. */
 function createReviewTimes(reviewCount) {
   return Array.from({ length: reviewCount }, (_, index) => Date.now() - (1 + (index % 5)) * DAY_MS);
 }
+
+test('the empty state stays in position when the recommendation arrives', async ({ page }) => {
+  const languages = { langFrom: 'en', langTo: 'sv' };
+  await importTestCourse({ ...languages, title: 'Swedish: first words' });
+  const settleRequests = await suspendRequests(page, '**/documents:runQuery*');
+  await openSignedInApp(page, { profile: { targetLang: languages.langTo } });
+  await captureWithText(page, 'sync.synced', 'home-empty');
+  const importRow = page.getByText(t('home.empty.import'));
+  const initialBounds = await importRow.boundingBox();
+
+  await settleRequests('continue');
+  await captureWithTestId(page, 'recommended-course', 'home-empty-recommendation');
+  expect(await importRow.boundingBox()).toEqual(initialBounds);
+});
 
 test('home with cards due', async ({ page }) => {
   const endOfYesterday = new Date().setUTCHours(0, 0, 0, -1);
@@ -27,8 +43,8 @@ test('home with cards due', async ({ page }) => {
       });
     },
   });
-  await expect(page.getByText(t('sync.synced'))).toBeAttached();
-  await captureScreen(page, 'home');
+  await captureWithText(page, 'sync.synced', 'home');
+  await captureScrolledTo(page, 'home.streak.extend', 'home-courses');
 });
 
 test('home with nothing due, offline', async ({ page, context }) => {
@@ -37,6 +53,5 @@ test('home with nothing due, offline', async ({ page, context }) => {
   });
   await expect(page.getByText(t('sync.synced'))).toBeAttached();
   await context.setOffline(true);
-  await expect(page.getByText(t('sync.connectionErrors.offline'))).toBeAttached();
-  await captureScreen(page, 'home-done-offline');
+  await captureWithText(page, 'sync.connectionErrors.offline', 'home-done-offline');
 });

@@ -5,6 +5,7 @@ import { chooseFile } from '@/tests/support/browser/chooseFile';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 
 import { captureScreen, t } from './captureScreen';
+import { captureWithText, openTab, pressButton } from './pageActions';
 
 const WORD_LIST = `Spanish,English,Example,Tags
 la marea,tide,La marea sube por la tarde.,coast
@@ -37,8 +38,8 @@ async function captureSheet(page, button, name) {
 
 test.beforeEach(async ({ page }) => {
   await openSignedInApp(page);
-  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
-  await getButton(page, t('courseEditor.actions.import')).click();
+  await openTab(page, 'myCourses');
+  await pressButton(page, 'courseEditor.actions.import');
   await expect(getButton(page, t('import.source.chooseFile'))).toBeVisible();
 });
 
@@ -47,8 +48,7 @@ test('import of a word list', async ({ page }) => {
   await captureScreen(page, 'import-source');
 
   await chooseFile(chooseButton, 'La costa.csv', Buffer.from(WORD_LIST, 'latin1'));
-  await expect(page.getByText(t('import.errors.invalid_encoding'))).toBeVisible();
-  await captureScreen(page, 'import-refused');
+  await captureWithText(page, 'import.errors.invalid_encoding', 'import-refused');
 
   await chooseFile(chooseButton, 'La costa.csv', WORD_LIST);
   const submitButton = getButton(page, t('import.preview.submit', { count: 4 }));

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
+import { MIN_SEARCHABLE_COURSE_COUNT } from '@/domain/courseList';
 import { DAY_MS } from '@/domain/localDate';
 import { installFakeVoices } from '@/tests/support/browser/installFakeVoices';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
@@ -9,6 +10,7 @@ import { createCourse } from '@/tests/support/createCourse';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 import { captureScreen, t } from './captureScreen';
+import { captureWithText, openTab, pressButton, pressRow } from './pageActions';
 
 function scheduleIn(dayCount, fields = {}) {
   return { schedule: createSchedule({ dueAt: Date.now() + dayCount * DAY_MS, ...fields }) };
@@ -42,10 +44,6 @@ function createKitchen({ database }) {
   return createCourse(database, KITCHEN_ROWS, { description: 'Words for cooking with my flatmates.' });
 }
 
-async function pressButton(page, name) {
-  await page.getByRole('button', { name }).last().click();
-}
-
 async function chooseMenuItem(page, name) {
   const item = page.getByRole('dialog').getByRole('button', { name });
   await item.click();
@@ -54,34 +52,44 @@ async function chooseMenuItem(page, name) {
 
 async function openMyCourses(page, prepare) {
   await openSignedInApp(page, { prepare });
-  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+  await openTab(page, 'myCourses');
 }
 
 async function openBrowser(page, title) {
-  await pressButton(page, t('courseEditor.optionsFor', { name: title }));
+  await pressButton(page, 'courseEditor.optionsFor', { name: title });
   await chooseMenuItem(page, t('courseEditor.actions.browse'));
 }
 
 test('a new set', async ({ page }) => {
   await openMyCourses(page);
   await captureScreen(page, 'my-courses-empty');
-  await pressButton(page, t('myCourses.createSet'));
-  await pressButton(page, t('courseEditor.course.create'));
+  await pressButton(page, 'myCourses.createSet');
+  await pressButton(page, 'courseEditor.course.create');
   await captureScreen(page, 'editor-new-invalid');
   await page.getByTestId('course-title-input').fill('Kitchen');
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await pressButton(page, 'common.back');
   await captureScreen(page, 'my-courses-draft');
-  await pressButton(page, t('myCourses.resumeDraft'));
+  await pressRow(page, 'myCourses.resumeDraft');
   await captureScreen(page, 'editor-new-draft');
 
-  await pressButton(page, t('courseEditor.course.create'));
+  await pressButton(page, 'courseEditor.course.create');
   await page.getByTestId('card-front-input').fill('la cuchara');
   await captureScreen(page, 'editor-add-first');
-  await pressButton(page, t('common.close'));
+  await pressButton(page, 'common.close');
   await captureScreen(page, 'editor-discard');
-  await pressButton(page, t('common.discard'));
+  await pressButton(page, 'common.discard');
   await expect(page.getByTestId('card-front-input')).toHaveCount(0);
   await captureScreen(page, 'editor-empty');
+});
+
+test('a search among many sets', async ({ page }) => {
+  await openMyCourses(page, async ({ database }) => {
+    for (let index = 1; index <= MIN_SEARCHABLE_COURSE_COUNT; index++) {
+      await createCourse(database, [], { title: `Lesson ${index}` });
+    }
+  });
+  await page.getByLabel(t('myCourses.search')).fill('paella');
+  await captureWithText(page, 'myCourses.noMatch.title', 'my-courses-no-match');
 });
 
 test('the editor', async ({ page }) => {
@@ -90,28 +98,28 @@ test('the editor', async ({ page }) => {
   await expect(page.getByTestId('card-row').first()).toBeAttached();
   await captureScreen(page, 'editor');
 
-  await pressButton(page, t('common.moreOptions'));
+  await pressButton(page, 'common.moreOptions');
   await captureScreen(page, 'editor-menu');
   await chooseMenuItem(page, t('courseEditor.actions.delete'));
   await captureScreen(page, 'editor-delete');
-  await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('common.moreOptions'));
+  await pressButton(page, 'common.cancel');
+  await pressButton(page, 'common.moreOptions');
   await chooseMenuItem(page, t('courseEditor.course.edit'));
   await captureScreen(page, 'editor-details');
-  await pressButton(page, t('common.close'));
+  await pressButton(page, 'common.close');
 
   await page.getByText('la sartén').click();
   await captureScreen(page, 'editor-card');
-  await pressButton(page, t('common.close'));
-  await pressButton(page, t('courseEditor.optionsFor', { name: 'la sartén' }));
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'courseEditor.optionsFor', { name: 'la sartén' });
   await captureScreen(page, 'editor-card-menu');
   await chooseMenuItem(page, t('courseEditor.card.move'));
-  await pressButton(page, t('courseEditor.move.down'));
-  await pressButton(page, t('courseEditor.move.down'));
+  await pressButton(page, 'courseEditor.move.down');
+  await pressButton(page, 'courseEditor.move.down');
   await captureScreen(page, 'editor-reorder');
-  await pressButton(page, t('common.done'));
+  await pressButton(page, 'common.done');
 
-  await pressButton(page, t('courseEditor.entry.title'));
+  await pressButton(page, 'courseEditor.entry.title');
   await page.getByTestId('card-front-input').fill('la olla');
   await page.getByTestId('card-back-input').fill('pot');
   await page.getByTestId('save-card').click();
@@ -128,16 +136,15 @@ test('the card browser', async ({ page }) => {
   await captureScreen(page, 'browser');
   await page.getByText('la sartén', { exact: true }).click();
   await captureScreen(page, 'browser-card');
-  await pressButton(page, t('common.close'));
+  await pressButton(page, 'common.close');
 
-  await pressButton(page, t('cardBrowser.select'));
-  await page.getByRole('checkbox', { name: 'el fregadero' }).click();
+  await pressButton(page, 'cardBrowser.select');
   await page.getByRole('checkbox', { name: 'la sartén' }).click();
+  await page.getByRole('checkbox', { name: 'el fregadero' }).click();
   await captureScreen(page, 'browser-selection');
-  await pressButton(page, t('cardBrowser.actions.suspend'));
+  await pressButton(page, 'cardBrowser.actions.suspend');
   await page.getByLabel(t('cardBrowser.search')).fill('paella');
-  await expect(page.getByText(t('cardBrowser.noMatch.title'))).toBeAttached();
-  await captureScreen(page, 'browser-no-match');
+  await captureWithText(page, 'cardBrowser.noMatch.title', 'browser-no-match');
 });
 
 test('enrolled, downloaded and locked courses', async ({ page, context }) => {
@@ -156,25 +163,24 @@ test('enrolled, downloaded and locked courses', async ({ page, context }) => {
     page.getByTestId('enrolled-course').getByText(t('home.courses.new', { count: 4 })),
   ).toBeAttached();
   await captureScreen(page, 'my-courses');
-  await pressButton(page, t('courseEditor.optionsFor', { name: 'Business Spanish' }));
+  await pressButton(page, 'courseEditor.optionsFor', { name: 'Business Spanish' });
   await captureScreen(page, 'my-courses-menu');
-  await pressButton(page, t('common.close'));
+  await pressButton(page, 'common.close');
 
   await page
     .getByTestId('enrolled-course')
     .filter({ hasText: 'Spanish for travel' })
     .getByTestId('download-course')
     .click();
-  await pressButton(page, t('myCourses.sections.enrolled.title'));
+  await pressRow(page, 'myCourses.sections.enrolled.title');
   await expect(page.getByTestId('downloaded-course').getByTestId('download-state-ready')).toBeAttached();
   await captureScreen(page, 'my-courses-downloaded');
 
   await page.clock.install({ time: Date.now() + 4 * DAY_MS });
   await page.reload();
-  await page.getByRole('tab', { name: t('shell.tabs.myCourses') }).click();
+  await openTab(page, 'myCourses');
   await context.setOffline(true);
-  await expect(page.getByText(t('myCourses.offline'))).toBeAttached();
-  await captureScreen(page, 'my-courses-locked-offline');
+  await captureWithText(page, 'myCourses.offline', 'my-courses-locked-offline');
   await openBrowser(page, 'Business Spanish');
   await captureScreen(page, 'browser-locked');
 });

@@ -3,9 +3,9 @@ import { expect } from '@playwright/test';
 import { captureScreen, t } from './captureScreen';
 
 /** Presses the last button with the text of `key`, which is the one in a sheet or dialog if one is open. */
-export function pressButton(page, key) {
+export function pressButton(page, key, parameters = undefined) {
   return page
-    .getByRole('button', { name: t(key), exact: true })
+    .getByRole('button', { name: t(key, parameters), exact: true })
     .last()
     .click();
 }

@@ -8,6 +8,8 @@ import { gradeCards, pressGrade, showAnswer } from '@/tests/support/browser/stud
 import { addCourse, COURSE_FIELDS, createSchedule } from '@/tests/support/syncFixtures';
 
 import { captureScreen, t } from './captureScreen';
+import { injectFault } from './injectFault';
+import { captureScrolledTo, captureWithText, pressButton, pressRow } from './pageActions';
 
 const SPANISH_CARDS = [
   {
@@ -27,17 +29,10 @@ const SPANISH_CARDS = [
   },
 ];
 
-function clickButton(page, key) {
-  return page
-    .getByRole('button', { name: t(key) })
-    .last()
-    .click();
-}
-
 async function openStudySession(page, prepare) {
   await installFakeVoices(page);
   const { prepared } = await openSignedInApp(page, { prepare });
-  await clickButton(page, 'home.review.start');
+  await pressButton(page, 'home.review.start');
   await expect(page.getByTestId('card-prompt')).toBeVisible();
   return prepared;
 }
@@ -48,13 +43,11 @@ test('text cards and the summary', async ({ page }) => {
   await showAnswer(page);
   await captureScreen(page, 'study-answer');
 
-  await clickButton(page, 'common.moreOptions');
-  await expect(page.getByText(t('study.menu.suspend'))).toBeVisible();
-  await captureScreen(page, 'study-menu');
-  await clickButton(page, 'study.grades.helpTitle');
-  await expect(page.getByText(t('study.grades.helpMessage'))).toBeVisible();
-  await captureScreen(page, 'study-grade-help');
-  await clickButton(page, 'common.close');
+  await pressButton(page, 'common.moreOptions');
+  await captureWithText(page, 'study.menu.suspend', 'study-menu');
+  await pressRow(page, 'study.grades.helpTitle');
+  await captureWithText(page, 'study.grades.helpMessage', 'study-grade-help');
+  await pressButton(page, 'common.close');
 
   await pressGrade(page, 5);
   await gradeCards(page, [2]);
@@ -64,6 +57,7 @@ test('text cards and the summary', async ({ page }) => {
   await gradeCards(page, [4]);
   await expect(page.getByTestId('study-summary')).toContainText(t('sync.synced'));
   await captureScreen(page, 'study-summary');
+  await captureScrolledTo(page, 'study.summary.failedTitle', 'study-summary-failed-cards');
 });
 
 test('other scripts', async ({ page }) => {
@@ -83,7 +77,7 @@ test('other scripts', async ({ page }) => {
     });
   });
   await captureScreen(page, 'study-japanese');
-  await clickButton(page, 'study.nextCard');
+  await pressButton(page, 'study.nextCard');
   await expect(page.getByTestId('card-prompt')).toHaveText('صباح الخير!');
   await showAnswer(page);
   await captureScreen(page, 'study-arabic');
@@ -99,19 +93,16 @@ test('a deleted card, a full disk and an empty queue', async ({ page, context })
   await otherDatabase.deleteCards(courseId, [cards[0].cardId]);
   await otherDatabase.sync();
   await context.setOffline(false);
-  await expect(page.getByText(t('study.notices.card_deleted'))).toBeVisible();
-  await captureScreen(page, 'study-card-deleted');
+  await captureWithText(page, 'study.notices.card_deleted', 'study-card-deleted');
 
   await showAnswer(page);
-  const setItem = await page.evaluateHandle(() => Storage.prototype.setItem);
-  await page.evaluate("Storage.prototype.setItem = () => { throw new Error('ENOSPC'); }; undefined");
+  const removeFault = await injectFault(page, 'Storage.prototype.setItem', 'ENOSPC');
   await page.getByTestId('grade-4').click();
-  await expect(page.getByText(t('study.notices.grade_not_stored'))).toBeVisible();
-  await captureScreen(page, 'study-grade-not-stored');
+  await captureWithText(page, 'study.notices.grade_not_stored', 'study-grade-not-stored');
 
-  await setItem.evaluate((original) => void (Storage.prototype.setItem = original));
-  await clickButton(page, 'common.moreOptions');
-  await clickButton(page, 'study.menu.suspend');
+  await removeFault();
+  await pressButton(page, 'common.moreOptions');
+  await pressRow(page, 'study.menu.suspend');
   await expect(page.getByTestId('card-prompt')).toBeHidden();
   await captureScreen(page, 'study-empty');
 });
@@ -121,6 +112,5 @@ test('the break', async ({ page }) => {
     addCourse(database, 64, () => ({ schedule: createSchedule() })),
   );
   await gradeCards(page, Array(25).fill(4));
-  await expect(page.getByText(t('study.break.title'))).toBeVisible();
-  await captureScreen(page, 'study-break');
+  await captureWithText(page, 'study.break.title', 'study-break');
 });

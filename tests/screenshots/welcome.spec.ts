@@ -1,16 +1,16 @@
 import { expect, test } from '@playwright/test';
 
+import { DAY_MS } from '@/domain/localDate';
 import { ENDONYMS } from '@/locales/languageNames';
-import { openApp, signIn } from '@/tests/support/browser/openApp';
+import { openApp, openSignedInApp, signIn } from '@/tests/support/browser/openApp';
+import { server } from '@/tests/support/server';
 import { createTestEmail, TEST_PASSWORD } from '@/tests/support/testDevice';
 
 import { captureScreen, t } from './captureScreen';
+import { captureWhenVisible, captureWithText, pressButton, suspendRequests } from './pageActions';
 
-function clickButton(page, key) {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
-
-test('welcome and sign-in', async ({ page }) => {
+test('welcome and sign-in', async ({ page, context }) => {
+  const email = createTestEmail();
   await openApp(page);
   await expect(page.getByTestId('welcome-screen')).toBeVisible();
   await captureScreen(page, 'welcome');
@@ -18,49 +18,63 @@ test('welcome and sign-in', async ({ page }) => {
   await page.getByRole('button', { name: t('welcome.language') }).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await captureScreen(page, 'welcome-language');
-  await clickButton(page, 'common.close');
+  await pressButton(page, 'common.close');
 
-  await signIn(page, createTestEmail());
-  await expect(page.getByText(t('welcome.errors.invalid_credentials'))).toBeVisible();
-  await captureScreen(page, 'welcome-sign-in-refused');
+  await signIn(page, email);
+  await captureWithText(page, 'welcome.errors.invalid_credentials', 'welcome-sign-in-refused');
 
-  await clickButton(page, 'welcome.forgotPassword');
-  await captureScreen(page, 'welcome-reset-password');
+  await context.setOffline(true);
+  await pressButton(page, 'welcome.signIn.submit');
+  await captureWithText(page, 'welcome.errors.unreachable', 'welcome-sign-in-offline');
+  await context.setOffline(false);
+
+  await pressButton(page, 'welcome.forgotPassword');
+  await pressButton(page, 'welcome.resetPassword.submit');
+  await captureWhenVisible(page, page.getByText(email), 'welcome-reset-password');
 });
 
-test('registration and onboarding', async ({ page }) => {
-  await openApp(page);
-  await clickButton(page, 'welcome.createAccount');
-  await clickButton(page, 'welcome.register.submit');
-  await expect(page.getByText(t('welcome.errors.invalid_email'))).toBeVisible();
-  await captureScreen(page, 'welcome-register-invalid');
+test('an expired sign-in', async ({ page }) => {
+  const { userId } = await openSignedInApp(page);
+  await server.auth.updateUser(userId, { disabled: true });
+  // The server refuses the token refresh that follows the ID token's expiry.
+  await page.clock.install({ time: Date.now() + DAY_MS });
+  await page.getByTestId('sync-status').click();
+  await captureWithText(page, 'welcome.sessionExpired', 'welcome-session-expired');
+});
 
-  const introRoute = new Promise((resolve) => page.route('**/startIntro', resolve, { times: 1 }));
+test('registration and onboarding', async ({ page, context }) => {
+  await openApp(page);
+  await pressButton(page, 'welcome.createAccount');
+  await pressButton(page, 'welcome.register.submit');
+  await captureWithText(page, 'welcome.errors.invalid_email', 'welcome-register-invalid');
+
+  const settleRequests = await suspendRequests(page, '**/startIntro');
   await page.getByTestId('email-input').fill(createTestEmail());
   await page.getByTestId('password-input').fill(TEST_PASSWORD);
-  await clickButton(page, 'welcome.register.submit');
-  await expect(page.getByText(t('onboarding.restore.title'))).toBeVisible();
-  await captureScreen(page, 'restore');
-  await (await introRoute).continue();
+  await pressButton(page, 'welcome.register.submit');
+  await captureWithText(page, 'onboarding.restore.title', 'restore');
+  await context.setOffline(true);
+  await settleRequests('abort');
+  await captureWithText(page, 'onboarding.restore.failedTitle', 'restore-offline');
+  await context.setOffline(false);
 
   await expect(page.getByRole('radio').first()).toBeVisible();
   await captureScreen(page, 'onboarding-native-language');
-  await clickButton(page, 'common.back');
+  await pressButton(page, 'common.back');
   await captureScreen(page, 'onboarding-sign-out');
-  await clickButton(page, 'common.cancel');
-  await clickButton(page, 'common.continue');
+  await pressButton(page, 'common.cancel');
+  await pressButton(page, 'common.continue');
 
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'onboarding-target-language');
   await page.getByRole('textbox').pressSequentially('swahili');
   await expect(page.getByRole('radio')).toContainText([ENDONYMS.sw]);
   await captureScreen(page, 'onboarding-language-search');
-  await clickButton(page, 'common.continue');
+  await pressButton(page, 'common.continue');
   await captureScreen(page, 'onboarding-level');
-  await clickButton(page, 'common.continue');
+  await pressButton(page, 'common.continue');
   await captureScreen(page, 'onboarding-daily-goal');
-  await clickButton(page, 'onboarding.finish');
+  await pressButton(page, 'onboarding.finish');
 
   await expect(page.getByTestId('home-screen')).toBeVisible();
-  await captureScreen(page, 'home-empty');
 });

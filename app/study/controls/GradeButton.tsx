@@ -48,7 +48,7 @@ export function GradeButton({ grade, schedule }: GradeButtonProps): ReactElement
       style={[styles.button, { backgroundColor: tones[tone].background, borderColor: colors.border }]}
     >
       <View style={styles.title}>
-        <AppText {...textProps} variant="small">
+        <AppText {...textProps} variant="small" allowFontScaling={false}>
           {formatNumber(grade)}
         </AppText>
         <AppText
@@ -61,7 +61,7 @@ export function GradeButton({ grade, schedule }: GradeButtonProps): ReactElement
           {label}
         </AppText>
       </View>
-      <AppText {...textProps} variant="small" color="textMuted">
+      <AppText {...textProps} variant="small" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
         {isPassing ? interval : t('study.grades.failedInterval', { interval })}
       </AppText>
     </Touchable>
@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
   },
   title: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: SPACING.xs,
