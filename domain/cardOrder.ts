@@ -3,7 +3,7 @@ import type { Card } from './card';
 /** The gap between appended cards. It can be halved 20 times before a neighbour has to move. */
 export const POSITION_STEP = 2 ** 20;
 
-export type CardPosition = Pick<Card, 'id' | 'position'>;
+type CardPosition = Pick<Card, 'id' | 'position'>;
 
 /** The id breaks ties, which arise when two devices append offline. */
 export function compareCardPositions(first: CardPosition, second: CardPosition): number {

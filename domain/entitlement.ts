@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
+import { storePlatformSchema } from './billing/products';
 import { timestampSchema } from './localDate';
 
 export const ENTITLEMENT_KINDS = ['intro', 'trial', 'subscription', 'purchase', 'code'] as const;
-export const ENTITLEMENT_STATES = ['active', 'expired', 'cancelled'] as const;
 
 export type EntitlementKind = (typeof ENTITLEMENT_KINDS)[number];
-export type EntitlementState = (typeof ENTITLEMENT_STATES)[number];
 
 /** `users/{userId}/entitlements/{id}`, written only by the server. */
 export const entitlementSchema = z.object({
@@ -18,11 +17,13 @@ export const entitlementSchema = z.object({
   startsAt: timestampSchema,
   /** Exclusive. Null is permanent. */
   endsAt: timestampSchema.nullable().default(null),
-  state: z.enum(ENTITLEMENT_STATES),
+  state: z.enum(['active', 'expired', 'cancelled']),
   /** The store that sold it. */
-  platform: z.enum(['ios', 'android']).optional(),
+  platform: storePlatformSchema.optional(),
   /** The store is retrying a failed renewal payment. */
   hasBillingIssue: z.boolean().optional(),
+  /** Granted by an access code, whose `grantsKind` can be any kind. */
+  isRedeemed: z.boolean().optional(),
 });
 
 export type Entitlement = Readonly<z.infer<typeof entitlementSchema>>;
@@ -35,4 +36,8 @@ export function isEntitlementActive({ state, startsAt, endsAt }: Entitlement, no
 
 export function isCatalogWide({ kind, courseId }: Entitlement): boolean {
   return courseId === null && kind !== 'purchase';
+}
+
+export function isFromAccessCode({ kind, isRedeemed = false }: Entitlement): boolean {
+  return kind === 'code' || isRedeemed;
 }

@@ -16,12 +16,12 @@ export type UiLanguage = (typeof UI_LANGUAGES)[number];
 export type StudyLanguage = (typeof STUDY_LANGUAGES)[number];
 export type TextDirection = 'ltr' | 'rtl';
 
-export const DEFAULT_UI_LANGUAGE: UiLanguage = 'en';
+const DEFAULT_UI_LANGUAGE: UiLanguage = 'en';
 
 const RTL_LANGUAGES: ReadonlySet<string> = new Set<StudyLanguage>(['ar', 'fa', 'he', 'ur']);
 const UNSPACED_LANGUAGES: ReadonlySet<string> = new Set<StudyLanguage>(['ja', 'km', 'th', 'zh']);
 
-export function isUiLanguage(languageTag: string): languageTag is UiLanguage {
+function isUiLanguage(languageTag: string): languageTag is UiLanguage {
   return UI_LANGUAGES.some((language) => language === languageTag);
 }
 

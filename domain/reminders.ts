@@ -5,7 +5,7 @@ import type { StudyCounts } from './studyQueue';
 import { getZonedTime, type TimeOfDay, timeOfDaySchema } from './timeOfDay';
 
 /** Each day has its own trigger, so that one can be skipped. iOS holds at most 64. */
-export const REMINDER_HORIZON_DAYS = 28;
+const REMINDER_HORIZON_DAYS = 28;
 export const DEFAULT_REMINDER_TIME: TimeOfDay = { hour: 19, minute: 0 };
 
 const weekdayReminderSchema = z.object({ isEnabled: z.boolean(), time: timeOfDaySchema });

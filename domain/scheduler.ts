@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS, timestampSchema } from './localDate';
 
 export const GRADES = [0, 1, 2, 3, 4, 5] as const;
-export const MIN_PASSING_GRADE = 3;
+const MIN_PASSING_GRADE = 3;
 export const INITIAL_EASINESS = 2.5;
 export const MIN_EASINESS = 1.3;
 export const MAX_INTERVAL_DAYS = 36_500;

@@ -11,7 +11,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BLOCKED_AUTHOR_COUNT = 1000;
 export const INTRO_DURATION_MS = 3 * DAY_MS;
 
-export const backlogPlanSchema = z.object({
+const backlogPlanSchema = z.object({
   dailyReviewLimit: z.int().min(1),
   startDate: localDateSchema,
   /** The last date on which the plan applies. */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-/** The messages of the schemas that forms use. Screens translate them. */
-export type ValidationCode = 'required' | 'too_long' | 'out_of_range';
+// The messages of the schemas that forms use are codes, which screens translate.
 
 export const languageTagSchema = z
   .string('required')

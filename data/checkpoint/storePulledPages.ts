@@ -98,7 +98,7 @@ export async function storePulledPages(
       lastServerTime: serverTime,
       lastSyncedAt: position.revision === null ? account.lastSyncedAt : services.clock.getTime(),
       profile,
-      entitlements,
+      entitlements: entitlements ?? account.entitlements,
       courses,
       enrollments: upsertDocuments(
         account.enrollments,

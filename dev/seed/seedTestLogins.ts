@@ -9,10 +9,10 @@ import { DAY_MS } from '@/domain/localDate';
 import { enrollmentSchema, getSyncHeadPath } from '@/domain/sync/documents';
 import { createIntroDocuments } from '@/domain/sync/introDocuments';
 import { getAccessCodeCollection } from '@/functions/src/accessCodes/accessCodeDocuments';
-import { getEntitlementCollection } from '@/functions/src/billing/billingDocuments';
 import { verifyPurchase } from '@/functions/src/billing/verifyPurchase';
 import { getCatalogCollection } from '@/functions/src/catalog/catalogDocuments';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { getEntitlementCollection } from '@/functions/src/entitlements/entitlementDocuments';
 
 import { getTestLoginEmail, SAMPLE_ACCESS_CODE, TEST_LOGIN_PASSWORD, type TestLoginName } from './testLogins';
 

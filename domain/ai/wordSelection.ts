@@ -3,7 +3,7 @@ import type { CardText } from '@/domain/card';
 import { appendSentenceSeparator, type Sentence } from './chat';
 
 /** Indexes into a sentence's `words`, both inclusive. */
-export interface WordRange {
+interface WordRange {
   readonly firstIndex: number;
   readonly lastIndex: number;
 }

@@ -1,5 +1,5 @@
 import type { AccessContext } from '@/domain/access';
-import { type Entitlement, isCatalogWide, isEntitlementActive } from '@/domain/entitlement';
+import { type Entitlement, isCatalogWide, isEntitlementActive, isFromAccessCode } from '@/domain/entitlement';
 import { DAY_MS, MAX_TIMESTAMP } from '@/domain/localDate';
 
 import type { StorePlatform } from './products';
@@ -32,8 +32,9 @@ export interface AccessStatus {
 
 type TimedEntitlements = Pick<AccessContext, 'entitlements' | 'now'>;
 
-function isSubscription({ kind }: Entitlement): boolean {
-  return kind === 'trial' || kind === 'subscription';
+/** An access code can grant these kinds too, but its entitlement never renews. */
+function isSubscription(entitlement: Entitlement): boolean {
+  return ['trial', 'subscription'].includes(entitlement.kind) && !isFromAccessCode(entitlement);
 }
 
 export function listActiveEntitlements({ entitlements, now }: TimedEntitlements): Entitlement[] {

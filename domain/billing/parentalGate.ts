@@ -1,7 +1,7 @@
 /** A number pad produces the digits of the device's locale: Latin, Arabic-Indic, Persian or Devanagari. */
 const DIGITS = '0123456789' + '٠١٢٣٤٥٦٧٨٩' + '۰۱۲۳۴۵۶۷۸۹' + '०१२३४५६७८९';
 
-export interface GateQuestion {
+interface GateQuestion {
   readonly firstFactor: number;
   readonly secondFactor: number;
 }

@@ -42,7 +42,7 @@ export interface CatalogQueryFields {
   readonly sortKey: string;
 }
 
-export interface CatalogCondition {
+interface CatalogCondition {
   readonly field: keyof CatalogEntry | keyof CatalogQueryFields | 'published';
   readonly operator: '==' | 'in' | 'array-contains';
   readonly value: unknown;

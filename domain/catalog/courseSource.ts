@@ -95,7 +95,7 @@ export interface CourseSource {
   readonly mediaFiles: ReadonlyMap<string, Uint8Array>;
 }
 
-export type ValidCourseSource = z.output<typeof courseTextSchema> & Pick<CourseSource, 'mediaFiles'>;
+type ValidCourseSource = z.output<typeof courseTextSchema> & Pick<CourseSource, 'mediaFiles'>;
 
 function findFileProblem(kind: MediaKind, fileName: string, bytes: Uint8Array | undefined): string | null {
   if (!MEDIA_CONTENT_TYPES.get(getFileExtension(fileName))?.startsWith(kind)) {

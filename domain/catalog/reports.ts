@@ -18,7 +18,7 @@ const reportCategorySchema = z.enum([
   'other',
 ]);
 
-export type ReportCategory = z.infer<typeof reportCategorySchema>;
+type ReportCategory = z.infer<typeof reportCategorySchema>;
 
 const reportTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('course'), courseId: idSchema }),

@@ -13,7 +13,7 @@ export const PERIODS = ['week', 'month', 'year', 'all'] as const;
 export type Period = (typeof PERIODS)[number];
 
 /** The totals of a day, a month or a year. */
-export interface ActivityBucket {
+interface ActivityBucket {
   readonly startDate: LocalDate;
   readonly totals: ReviewTotals;
 }

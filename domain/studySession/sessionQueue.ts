@@ -1,7 +1,7 @@
 import type { CardReference } from '@/domain/card';
 
 /** A failed card returns after this many other cards, so that a long queue does not postpone it for hours. */
-export const REPEAT_DISTANCE = 5;
+const REPEAT_DISTANCE = 5;
 
 export const ENTRY_KINDS = ['due', 'new', 'repeat'] as const;
 

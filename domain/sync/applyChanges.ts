@@ -25,7 +25,7 @@ export interface DocumentStore {
 
 export type EditStatus = 'accepted' | 'unknown_course' | 'unknown_card';
 
-export function getLogCardReference(log: ReviewLog): CardReference {
+function getLogCardReference(log: ReviewLog): CardReference {
   return { courseId: log.courseId, cardId: log.reviewItemId };
 }
 

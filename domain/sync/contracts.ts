@@ -74,6 +74,8 @@ export const pullPositionSchema = z.object({
   cursors: z.partialRecord(pulledDocumentsSchema.keyof(), cursorSchema),
   /** The sync head's revision that the cursors have caught up with, or null while pages remain. */
   revision: z.int().nullable(),
+  /** Identifies the entitlements that the device has. Absent while there are few enough to send each time. */
+  entitlementChecksum: z.string().optional(),
 });
 
 export const pullChangesContract = {
@@ -82,7 +84,8 @@ export const pullChangesContract = {
   responseSchema: z.object({
     serverTime: timestampSchema,
     profile: profileDocumentSchema.nullable(),
-    entitlements: z.array(entitlementSchema),
+    /** Null if they still match the request's `entitlementChecksum`. */
+    entitlements: z.array(entitlementSchema).nullable(),
     documents: pulledDocumentsSchema,
     position: pullPositionSchema,
     /** Documents after the request's position. Null unless it was requested and more pages remain. */

@@ -10,7 +10,7 @@ import { fieldStampsSchema } from './fieldPatch';
 
 export const profileDocumentSchema = userProfileSchema.extend({ fieldStamps: fieldStampsSchema });
 
-export const ownCourseSchema = courseFieldsSchema.extend({
+const ownCourseSchema = courseFieldsSchema.extend({
   id: idSchema,
   isDeleted: z.literal(false),
   isReversed: z.boolean(),
@@ -18,7 +18,7 @@ export const ownCourseSchema = courseFieldsSchema.extend({
   fieldStamps: fieldStampsSchema,
 });
 
-export const ownCardSchema = cardTextSchema.extend({
+const ownCardSchema = cardTextSchema.extend({
   id: idSchema,
   courseId: idSchema,
   isDeleted: z.literal(false),

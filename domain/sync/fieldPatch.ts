@@ -5,11 +5,11 @@ import { timestampSchema } from '@/domain/localDate';
 /** When each field was last changed. A field that still has its initial value has no stamp. */
 export const fieldStampsSchema = z.record(z.string(), timestampSchema);
 
-export interface StampedDocument {
+interface StampedDocument {
   readonly fieldStamps: Readonly<Record<string, number>>;
 }
 
-export interface FieldPatch<Fields> {
+interface FieldPatch<Fields> {
   readonly fields: Partial<Fields>;
   readonly stamp: number;
 }

@@ -11,6 +11,11 @@ import { createRelyingParty } from './passkeys/relyingParty';
 import { createCodeDelivery } from './signIn/createCodeDelivery';
 
 setGlobalOptions({
+  // The default of 256 MiB cannot hold the loaded code and 80 requests with a recording each.
+  memory: '512MiB',
+  concurrency: 40,
+  // Bounds the cost of a flood of requests to one function.
+  maxInstances: 100,
   secrets: [
     'AI_CHAT_API_KEY',
     'AI_MODERATION_API_KEY',

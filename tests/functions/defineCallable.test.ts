@@ -15,6 +15,16 @@ test('passes the request and the caller to the handler', async () => {
   await expect(callAsUser(echo, userId, REQUEST)).resolves.toEqual({ text: 'hola', userId });
 });
 
+test.each([null, { threadId: null }])(
+  'reads %j, which a client SDK sends for undefined, as empty',
+  async (request) => {
+    const requestSchema = z.object({ threadId: z.string().optional() });
+    const echoRequest = defineCallable(server, { ...contract, requestSchema }, async (fields) => fields);
+
+    await expect(callAsUser(echoRequest, randomUUID(), request)).resolves.toEqual({});
+  },
+);
+
 test('rejects a signed-out caller', async () => {
   await expect(callAsUser(echo, null, REQUEST)).rejects.toMatchObject({ code: 'unauthenticated' });
 });

@@ -126,6 +126,31 @@ describe('an interrupted deletion', () => {
   });
 });
 
+describe('an account with more than 20,000 documents', () => {
+  async function deleteLargeAccount() {
+    const user = await createUser();
+    const aggregateQueryPrototype = Object.getPrototypeOf(server.firestore.collection('users').count());
+    jest.spyOn(aggregateQueryPrototype, 'get').mockResolvedValueOnce({ data: () => ({ count: 20_001 }) });
+    expect(await deleteAccount(user)).toEqual({});
+    return user;
+  }
+
+  test('is closed without waiting for the deletion of its documents', async () => {
+    const { userId } = await deleteLargeAccount();
+
+    await expect(server.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    expect(await readDocument(`users/${userId}`)).toBeDefined();
+  });
+
+  test('is purged by the scheduled function', async () => {
+    const { userId } = await deleteLargeAccount();
+
+    await finishPendingDeletions(accounts.dependencies);
+
+    expect(await readDocument(`users/${userId}`)).toBeUndefined();
+  });
+});
+
 describe('another device', () => {
   test('cannot upload the changes that it had queued', async () => {
     const device = createTestDevice();

@@ -65,7 +65,15 @@ test.each([
   ['4 cards', { cardCount: 4 }, 'insufficient_card_count'],
   ['9 cards', { cardCount: 9 }, 'insufficient_card_count'],
   ['10 cards', {}, 'published'],
-  ['10 deleted cards', { card: { isDeleted: true } }, 'insufficient_card_count'],
+  ['10 deleted cards', { card: { isDeleted: true, position: undefined } }, 'insufficient_card_count'],
+  [
+    'none of the optional fields',
+    {
+      course: { isDeleted: undefined, description: undefined },
+      card: { isDeleted: undefined, example: undefined, note: undefined },
+    },
+    'published',
+  ],
   ['a tombstone', { course: { isDeleted: true } }, 'not_found'],
   ['no display name', { displayName: '' }, 'published'],
   ['an e-mail address as the name', { displayName: 'ola@example.com' }, 'invalid_author_name'],

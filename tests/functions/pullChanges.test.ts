@@ -16,6 +16,20 @@ beforeEach(() => {
 
 const pullPage = (position) => callAsUser(pullChanges, userId, { position, includeTotalCount: true });
 
+async function commitCards(cardCount, fields) {
+  const batch = server.firestore.batch();
+  for (let index = 0; index < cardCount; index++) {
+    const card = {
+      ...fields,
+      id: randomUUID(),
+      courseId: 'course-1',
+      committedAt: FieldValue.serverTimestamp(),
+    };
+    batch.set(server.firestore.doc(`users/${userId}/cards/${card.id}`), card);
+  }
+  await batch.commit();
+}
+
 test('returns only what was committed after the position', async () => {
   await callAsUser(syncLogs, userId, { logs: [createLog()] });
   const firstPage = await pullPage(INITIAL_PULL_POSITION);
@@ -32,15 +46,7 @@ test('returns only what was committed after the position', async () => {
 });
 
 test('continues in the middle of documents that share one commit timestamp', async () => {
-  const batch = server.firestore.batch();
-  for (let index = 0; index <= PULL_PAGE_SIZE; index++) {
-    const tombstone = { id: `card-${index}`, courseId: 'course-1', isDeleted: true };
-    batch.set(server.firestore.doc(`users/${userId}/cards/${tombstone.id}`), {
-      ...tombstone,
-      committedAt: FieldValue.serverTimestamp(),
-    });
-  }
-  await batch.commit();
+  await commitCards(PULL_PAGE_SIZE + 1, { isDeleted: true });
 
   const firstPage = await pullPage(INITIAL_PULL_POSITION);
   const secondPage = await pullPage(firstPage.position);
@@ -50,4 +56,18 @@ test('continues in the middle of documents that share one commit timestamp', asy
   expect(secondPage.position.revision).toBe(0);
   expect(cardIds).toHaveLength(PULL_PAGE_SIZE + 1);
   expect(new Set(cardIds).size).toBe(PULL_PAGE_SIZE + 1);
+});
+
+test('ends a page of long cards at 4 MB and continues after it', async () => {
+  const text = { front: 'a', back: 'b', example: '', note: '😀'.repeat(4000) };
+  const fields = { ...text, isDeleted: false, position: 0, updatedAt: 0, fieldStamps: {} };
+  // The emulator accepts 4 MiB in a commit.
+  await commitCards(130, fields);
+  await commitCards(130, fields);
+
+  const firstPage = await pullPage(INITIAL_PULL_POSITION);
+  const secondPage = await pullPage(firstPage.position);
+
+  expect(firstPage.position.revision).toBeNull();
+  expect(firstPage.documents.cards.length + secondPage.documents.cards.length).toBe(260);
 });

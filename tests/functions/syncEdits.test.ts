@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_CARD_EXAMPLE_LENGTH, MAX_CARD_NOTE_LENGTH, MAX_CARD_SIDE_LENGTH } from '@/domain/card';
 import { createSyncFunctions } from '@/functions/src/sync/createSyncFunctions';
 import { callAsUser, readCollection, server } from '@/tests/support/server';
 import { COURSE_FIELDS, createLog, createSchedule, START_TIME } from '@/tests/support/syncFixtures';
@@ -37,6 +38,20 @@ test('rejects each invalid edit alone', async () => {
     { index: 2, reason: 'unknown_course' },
   ]);
   expect(await readDocuments('cards')).toMatchObject([{ id: 'card-1', front: 'la olla' }]);
+});
+
+test('no commit of a full request could exceed 4 MiB with cards of the largest size', async () => {
+  const maxCardBytes = 4 * (2 * MAX_CARD_SIDE_LENGTH + MAX_CARD_EXAMPLE_LENGTH + MAX_CARD_NOTE_LENGTH);
+  await sendEdits(CREATE_COURSE);
+  await sendEdits(
+    ...Array.from({ length: 500 }, (_, index) => ({ ...CREATE_CARD, cardId: `card-${index}` })),
+  );
+
+  const commitTimes = (await readDocuments('cards')).map((card) => card.committedAt.valueOf());
+  expect(commitTimes).toHaveLength(500);
+  for (const commitTime of new Set(commitTimes)) {
+    expect(commitTimes.filter((time) => time === commitTime).length * maxCardBytes).toBeLessThan(4 * 2 ** 20);
+  }
 });
 
 test('stores only the allow-listed fields of a course', async () => {

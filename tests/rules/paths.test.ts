@@ -39,6 +39,7 @@ test.each([
   { path: '/chatThreads/id', expected: READ },
   { path: '/chatThreads/id/messages/id', expected: READ },
   { path: '/translations/id', expected: READ },
+  { path: '/aiRequests/id', expected: [] },
   { path: '/unlisted/id', expected: [] },
 ])(
   'users/{uid}$path allows its owner $expected and others nothing',

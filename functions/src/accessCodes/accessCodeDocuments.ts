@@ -1,25 +1,33 @@
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
-import type { EntitlementKind } from '@/domain/entitlement';
-import { idSchema } from '@/domain/ids';
+import { ENTITLEMENT_KINDS } from '@/domain/entitlement';
+import { timestampSchema } from '@/domain/localDate';
 
-export interface AccessCodeTerms {
-  /** `purchase` is permanent, and ignores `days`. */
-  readonly grantsKind: EntitlementKind;
-  /** Null or absent for the whole catalog. */
-  readonly courseId?: string | null;
-  readonly days: number;
-  readonly maxUses: number;
-  /** The code cannot be redeemed from this time on. */
-  readonly expiresAt?: number | null;
-}
+const INVALID_DOCUMENT_ID_PATTERN = /\/|\p{Surrogate}|^\.\.?$|^__.*__$/su;
 
 /** `accessCodes/{code}`. A redemption is recorded only as the user's entitlement, so it holds no uid. */
-export interface AccessCodeDocument extends AccessCodeTerms {
-  /** Upper case. */
-  readonly code: string;
-  readonly uses: number;
-}
+export const accessCodeSchema = z
+  .object({
+    /** Upper case. */
+    code: z.string(),
+    /** `purchase` is permanent, and ignores `days`. */
+    grantsKind: z.enum(ENTITLEMENT_KINDS),
+    /** Null or absent for the whole catalog. */
+    courseId: z.string().min(1).nullish(),
+    days: z.int().min(0),
+    maxUses: z.int().min(0),
+    uses: z.int().min(0),
+    /** The code cannot be redeemed from this time on. */
+    expiresAt: timestampSchema.nullish(),
+  })
+  .refine(
+    ({ grantsKind, courseId }) => grantsKind !== 'purchase' || courseId,
+    'grantsKind "purchase" requires courseId',
+  );
+
+export type AccessCodeDocument = Readonly<z.infer<typeof accessCodeSchema>>;
+export type AccessCodeTerms = Omit<AccessCodeDocument, 'code' | 'uses'>;
 
 export function getAccessCodeCollection(firestore: Firestore): CollectionReference<AccessCodeDocument> {
   return firestore.collection('accessCodes') as CollectionReference<AccessCodeDocument>;
@@ -30,7 +38,7 @@ export function getAccessCodeDocument(
   firestore: Firestore,
   code: string,
 ): DocumentReference<AccessCodeDocument> | null {
-  return idSchema.safeParse(code).success ? getAccessCodeCollection(firestore).doc(code) : null;
+  return INVALID_DOCUMENT_ID_PATTERN.test(code) ? null : getAccessCodeCollection(firestore).doc(code);
 }
 
 export function getAccessCodeStatus(

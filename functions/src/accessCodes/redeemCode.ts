@@ -1,16 +1,26 @@
 import type { RedemptionResult } from '@/domain/billing/accessCode';
 import { listActiveEntitlements } from '@/domain/billing/accessStatus';
-import type { Entitlement } from '@/domain/entitlement';
+import { type Entitlement, isFromAccessCode } from '@/domain/entitlement';
 import { deriveId } from '@/domain/ids';
 import { DAY_MS, HOUR_MS, MAX_TIMESTAMP } from '@/domain/localDate';
-import { getEntitlementCollection } from '@/functions/src/billing/billingDocuments';
 import { consumeRateLimit, type RateLimit } from '@/functions/src/common/consumeRateLimit';
+import { parseDocuments } from '@/functions/src/common/parseDocuments';
 import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import {
+  getEntitlementCollection,
+  parseEntitlements,
+  queryApplicableEntitlements,
+} from '@/functions/src/entitlements/entitlementDocuments';
 
-import { type AccessCodeTerms, getAccessCodeDocument, getAccessCodeStatus } from './accessCodeDocuments';
+import {
+  accessCodeSchema,
+  type AccessCodeTerms,
+  getAccessCodeDocument,
+  getAccessCodeStatus,
+} from './accessCodeDocuments';
 
-export const REDEMPTION_LIMIT: RateLimit = { action: 'redeemCode', maxCount: 10, windowMs: HOUR_MS };
+const REDEMPTION_LIMIT: RateLimit = { action: 'redeemCode', maxCount: 10, windowMs: HOUR_MS };
 
 /** A code's days are added to what remains of earlier codes for the same courses. */
 function getEndTime(
@@ -20,7 +30,7 @@ function getEndTime(
 ): number | null {
   if (grantsKind === 'purchase') return null;
   const earlierEndTimes = listActiveEntitlements({ entitlements, now })
-    .filter((entitlement) => entitlement.kind === 'code' && entitlement.courseId === courseId)
+    .filter((entitlement) => isFromAccessCode(entitlement) && entitlement.courseId === courseId)
     .map(({ endsAt }) => endsAt ?? now);
   return Math.min(Math.max(now, ...earlierEndTimes) + days * DAY_MS, MAX_TIMESTAMP);
 }
@@ -36,31 +46,31 @@ export async function redeemCode(
 
   const codeDocument = getAccessCodeDocument(firestore, code);
   if (!codeDocument) return { status: 'unknown' };
-  const entitlementCollection = getEntitlementCollection(firestore, userId);
-  const entitlementId = deriveId('accessCode', code);
+  const entitlementDocument = getEntitlementCollection(firestore, userId).doc(deriveId('accessCode', code));
 
   return runUserTransaction(firestore, userId, async (transaction): Promise<RedemptionResult> => {
-    const accessCode = (await transaction.get(codeDocument)).data();
+    const codeSnapshot = await transaction.get(codeDocument);
+    const [accessCode] = codeSnapshot.exists ? parseDocuments([codeSnapshot], accessCodeSchema) : [];
     if (!accessCode) return { status: 'unknown' };
-    const { docs } = await transaction.get(entitlementCollection);
-    if (docs.some(({ id }) => id === entitlementId)) return { status: 'already_redeemed' };
+    if ((await transaction.get(entitlementDocument)).exists) return { status: 'already_redeemed' };
 
     const now = getTime();
     const status = getAccessCodeStatus(accessCode, now);
     if (status !== 'available') return { status };
 
-    const existingEntitlements = docs.map((snapshot) => snapshot.data());
+    const { docs } = await transaction.get(queryApplicableEntitlements(firestore, userId, null));
     const entitlement: Entitlement = {
-      id: entitlementId,
+      id: entitlementDocument.id,
       userId,
       kind: accessCode.grantsKind,
       courseId: accessCode.courseId ?? null,
       startsAt: now,
-      endsAt: getEndTime(accessCode, existingEntitlements, now),
+      endsAt: getEndTime(accessCode, parseEntitlements(docs, userId), now),
       state: 'active',
+      isRedeemed: true,
     };
     transaction.update(codeDocument, { uses: accessCode.uses + 1 });
-    transaction.set(entitlementCollection.doc(entitlementId), entitlement);
+    transaction.set(entitlementDocument, entitlement);
     return { status: 'redeemed', entitlement };
   });
 }

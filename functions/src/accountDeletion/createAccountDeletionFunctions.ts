@@ -5,8 +5,9 @@ import { FUNCTIONS_REGION } from '@/domain/callable';
 import { type Callable, definePublicCallable } from '@/functions/src/common/defineCallable';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
-import { deleteAccount, getAccountStatus } from './deleteAccount';
+import { deleteAccount } from './deleteAccount';
 import { finishPendingDeletions } from './finishPendingDeletions';
+import { getAccountStatus } from './getAccountStatus';
 
 const PURGE_OPTIONS = { timeoutSeconds: 540, memory: '512MiB' } as const;
 

@@ -1,6 +1,7 @@
 import { type CollectionReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '@/domain/localDate';
+import { getDeletionMarkerCollection } from '@/functions/src/common/accountMarkers';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
 import type { PurgeOptions } from './purgeAccount';
@@ -10,11 +11,11 @@ const PENDING_MARKER_LIFETIME_MS = 90 * DAY_MS;
 /** Longer than any ID token of the account. */
 const FINISHED_MARKER_LIFETIME_MS = DAY_MS;
 
-export interface PendingDeletion extends PurgeOptions {
+interface PendingDeletion extends PurgeOptions {
   readonly requestedAt: number;
 }
 
-/** `deletedUsers/{userId}`. While it exists, rules, callables and store notifications refuse the uid. */
+/** `deletedUsers/{userId}` */
 interface DeletionMarker {
   /** Absent after the last purge. */
   readonly pending?: PendingDeletion;
@@ -22,7 +23,7 @@ interface DeletionMarker {
 }
 
 function getMarkerCollection(firestore: Firestore): CollectionReference<DeletionMarker> {
-  return firestore.collection('deletedUsers') as CollectionReference<DeletionMarker>;
+  return getDeletionMarkerCollection(firestore) as CollectionReference<DeletionMarker>;
 }
 
 export async function readDeletionMarker(

@@ -1,7 +1,7 @@
 import { type DocumentReference, FieldValue, type Firestore } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
-import { getSyncHeadPath } from '@/domain/sync/documents';
+import { advanceSyncHead } from '@/functions/src/sync/advanceSyncHead';
 
 const MAX_PARALLEL_WRITES = 20;
 
@@ -12,11 +12,9 @@ async function updateUserDocument(
   fields: Record<string, FieldValue | null>,
 ): Promise<void> {
   const [, userId] = reference.path.split('/');
-  await firestore
-    .batch()
-    .update(reference, fields)
-    .set(firestore.doc(getSyncHeadPath(userId)), { revision: FieldValue.increment(1) }, { merge: true })
-    .commit();
+  const batch = firestore.batch().update(reference, fields);
+  advanceSyncHead(firestore, batch, userId);
+  await batch.commit();
 }
 
 /** Removes `authorId` from other users' enrollments and lists of blocked authors. */

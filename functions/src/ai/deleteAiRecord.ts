@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { deleteAiRecordContract } from '@/domain/ai/contracts';
 import type { RequestOf } from '@/domain/callable';
+import { deleteQueryResults } from '@/functions/src/common/deleteQueryResults';
 
 import { getRequestCollection } from './reservations';
 
@@ -15,10 +16,5 @@ export async function deleteAiRecord(
   // The parent goes first, so that a turn in progress cannot add messages afterwards.
   await reference.delete();
   await firestore.recursiveDelete(reference);
-
-  const requests = await getRequestCollection(firestore, userId)
-    .where('recordId', '==', recordId)
-    .select()
-    .get();
-  await Promise.all(requests.docs.map((request) => request.ref.delete()));
+  await deleteQueryResults(getRequestCollection(firestore, userId).where('recordId', '==', recordId));
 }

@@ -6,7 +6,7 @@ import * as logger from 'firebase-functions/logger';
 import type { AiFailure, AiSuccess } from '@/domain/ai/contracts';
 import { getQuotaTier } from '@/domain/ai/quota';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
-import { readEntitlements } from '@/functions/src/sync/readEntitlements';
+import { readApplicableEntitlements } from '@/functions/src/entitlements/entitlementDocuments';
 
 import { type AiOperation, runWithinDeadline } from './aiOperation';
 import { RefusalError } from './RefusalError';
@@ -19,7 +19,7 @@ async function waitForReservation(
   dependencies: ServerDependencies,
   operation: AiOperation,
 ): Promise<Reservation> {
-  const entitlements = await readEntitlements(dependencies.firestore, operation.userId);
+  const entitlements = await readApplicableEntitlements(dependencies.firestore, operation.userId, null);
   const tier = getQuotaTier(entitlements, dependencies.getTime());
   while (!operation.signal.aborted) {
     const reservation = await reserveRequest(dependencies, operation, tier);

@@ -2,13 +2,12 @@ import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/fi
 
 import type { StorePlatform } from '@/domain/billing/products';
 import type { VerificationResult } from '@/domain/billing/purchaseContracts';
+import { isAccountDeleted } from '@/functions/src/common/accountMarkers';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { getEntitlementCollection } from '@/functions/src/entitlements/entitlementDocuments';
+import { advanceSyncHead } from '@/functions/src/sync/advanceSyncHead';
 
-import {
-  getBillingAccountCollection,
-  getEntitlementCollection,
-  getPurchaseDocument,
-} from './billingDocuments';
+import { getBillingAccountCollection, getPurchaseDocument } from './billingDocuments';
 import { createPurchaseEntitlement } from './createPurchaseEntitlement';
 import { findProduct } from './findProduct';
 import type { PurchaseReference, PurchaseState } from './storeGateway';
@@ -39,7 +38,7 @@ async function findFirstExistingUserId(
   userIds: readonly (string | undefined)[],
 ): Promise<string | undefined> {
   for (const userId of userIds) {
-    if (userId && !(await transaction.get(firestore.doc(`deletedUsers/${userId}`))).exists) return userId;
+    if (userId && !(await isAccountDeleted(firestore, transaction, userId))) return userId;
   }
   return undefined;
 }
@@ -96,6 +95,7 @@ export async function applyPurchase(
     const identity = { id: snapshot.id, userId, courseId: product.courseId, platform };
     const entitlement = createPurchaseEntitlement(identity, purchase, getTime());
     transaction.set(entitlementDocument, entitlement);
+    advanceSyncHead(firestore, transaction, userId);
     transaction.set(snapshot.ref, { isReplaced: false, platform, productId, purchaseKey, userId, fetchedAt });
     return { status: 'verified', entitlement };
   });

@@ -1,17 +1,16 @@
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import type { StorePlatform } from '@/domain/billing/products';
-import type { Entitlement } from '@/domain/entitlement';
 import { deriveId } from '@/domain/ids';
 
 import type { PurchaseReference } from './storeGateway';
 
 /** `billingAccounts/{userId}`. The stores receive `accountToken` and never the uid. */
-export interface BillingAccountDocument {
+interface BillingAccountDocument {
   readonly accountToken: string;
 }
 
-export interface ClaimedPurchaseDocument extends PurchaseReference {
+interface ClaimedPurchaseDocument extends PurchaseReference {
   readonly isReplaced: false;
   readonly platform: StorePlatform;
   readonly userId: string;
@@ -23,7 +22,7 @@ export interface ClaimedPurchaseDocument extends PurchaseReference {
  * `purchases/{id}`; its entitlement has the same id. A replaced purchase stays as a tombstone, because Google
  * Play may still report its token as valid.
  */
-export type PurchaseDocument = ClaimedPurchaseDocument | { readonly isReplaced: true };
+type PurchaseDocument = ClaimedPurchaseDocument | { readonly isReplaced: true };
 
 export function getBillingAccountCollection(
   firestore: Firestore,
@@ -41,11 +40,4 @@ export function getPurchaseDocument(
   purchaseKey: string,
 ): DocumentReference<PurchaseDocument> {
   return getPurchaseCollection(firestore).doc(deriveId('purchase', platform, purchaseKey));
-}
-
-export function getEntitlementCollection(
-  firestore: Firestore,
-  userId: string,
-): CollectionReference<Entitlement> {
-  return firestore.collection(`users/${userId}/entitlements`) as CollectionReference<Entitlement>;
 }

@@ -11,9 +11,11 @@ import {
 import { FUNCTIONS_REGION } from '@/domain/callable';
 import { type Callable, defineCallable } from '@/functions/src/common/defineCallable';
 
+import { handleStoreNotification } from './handleStoreNotification';
 import { preparePurchase } from './preparePurchase';
+import { refreshSubscriptions } from './refreshSubscriptions';
 import type { BillingDependencies } from './storeGateway';
-import { handleStoreNotification, refreshSubscriptions, verifyPurchase } from './verifyPurchase';
+import { verifyPurchase } from './verifyPurchase';
 
 const PLAY_NOTIFICATION_TOPIC = 'play-billing';
 

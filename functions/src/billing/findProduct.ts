@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { isSubscriptionProduct } from '@/domain/billing/products';
 import { getCatalogCollection } from '@/functions/src/catalog/catalogDocuments';
 
-export interface Product {
+interface Product {
   /** Null for the subscription. */
   readonly courseId: string | null;
   /** False for a withdrawn course, whose earlier purchases stay valid. */

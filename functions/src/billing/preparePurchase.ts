@@ -7,7 +7,7 @@ import type { preparePurchaseContract } from '@/domain/billing/purchaseContracts
 import type { ResponseOf } from '@/domain/callable';
 import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
-import { readEntitlements } from '@/functions/src/sync/readEntitlements';
+import { readApplicableEntitlements } from '@/functions/src/entitlements/entitlementDocuments';
 
 import { getBillingAccountCollection } from './billingDocuments';
 import { findProduct } from './findProduct';
@@ -28,11 +28,9 @@ export async function preparePurchase(
   productId: string,
   userId: string,
 ): Promise<ResponseOf<typeof preparePurchaseContract>> {
-  const [product, entitlements] = await Promise.all([
-    findProduct(firestore, productId),
-    readEntitlements(firestore, userId),
-  ]);
+  const product = await findProduct(firestore, productId);
   if (!product?.isOnSale) return { status: 'unavailable' };
+  const entitlements = await readApplicableEntitlements(firestore, userId, product.courseId);
   // Neither store knows what the account bought in the other.
   if (isProductOwned({ entitlements, now: getTime() }, product.courseId)) return { status: 'already_owned' };
   return { status: 'ready', accountToken: await getOrCreateAccountToken(firestore, userId) };

@@ -1,10 +1,7 @@
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { getEntitlementCollection } from '@/functions/src/entitlements/entitlementDocuments';
 
-import {
-  getBillingAccountCollection,
-  getEntitlementCollection,
-  getPurchaseCollection,
-} from './billingDocuments';
+import { getBillingAccountCollection, getPurchaseCollection } from './billingDocuments';
 
 /**
  * Deletes the purchase records, account token and entitlements of `userId`, redeemed codes included, so that

@@ -20,7 +20,7 @@ export interface PublishedCourseDocument extends CourseIdentity, CatalogEntry, C
 }
 
 /** `courses/{id}` */
-export type CatalogDocument = PublishedCourseDocument | (CourseIdentity & { readonly published: false });
+type CatalogDocument = PublishedCourseDocument | (CourseIdentity & { readonly published: false });
 
 export interface StoredCard extends Omit<Card, 'courseId' | 'position'> {
   /** The source of the card's audio, if it has no `audioId`. */
@@ -28,7 +28,7 @@ export interface StoredCard extends Omit<Card, 'courseId' | 'position'> {
 }
 
 /** `courses/{id}/cardPages/{version}-{pageIndex}`. One string writes ten times faster than 100 maps. */
-export interface CardPageDocument {
+interface CardPageDocument {
   readonly cardsJson: string;
 }
 

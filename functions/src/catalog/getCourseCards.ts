@@ -12,11 +12,11 @@ import {
 import { MEDIA_URL_LIFETIME_MS } from '@/domain/catalog/media';
 import type { Caller } from '@/functions/src/common/authenticateCaller';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { readApplicableEntitlements } from '@/functions/src/entitlements/entitlementDocuments';
 import { getSpeechMediaId } from '@/functions/src/media/mediaIds';
 import type { MediaSettings } from '@/functions/src/media/mediaSettings';
 import { createMediaUrl } from '@/functions/src/media/mediaUrls';
 import type { SpeechRequest } from '@/functions/src/speech/speechSynthesizer';
-import { readEntitlements } from '@/functions/src/sync/readEntitlements';
 
 import {
   listPageReferences,
@@ -70,7 +70,7 @@ export async function getCourseCards(
   const { firestore, getTime } = dependencies;
   const { userId } = caller;
   const course = await requirePublishedCourse(firestore, courseId);
-  const entitlements = course.premium ? await readEntitlements(firestore, userId) : [];
+  const entitlements = course.premium ? await readApplicableEntitlements(firestore, userId, courseId) : [];
   if (!hasCourseAccess(course, { userId, entitlements, now: getTime() })) {
     throw new HttpsError('permission-denied', `No active entitlement covers courseId ${courseId}`);
   }

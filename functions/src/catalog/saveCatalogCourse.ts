@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { type CatalogEntry, PREVIEW_CARD_COUNT, previewCardSchema } from '@/domain/catalog/catalogEntry';
 import { createQueryFields } from '@/domain/catalog/catalogQuery';
 import { CARDS_PER_PAGE } from '@/domain/catalog/courseCards';
+import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { hashContent } from '@/functions/src/media/mediaIds';
@@ -18,7 +19,7 @@ const SPEECH_BASE_BYTES = 1200;
 const SPEECH_BYTES_PER_TEXT_BYTE = 130;
 
 /** The fields of an entry that do not derive from its cards. */
-export type CourseDetails = Omit<
+type CourseDetails = Omit<
   CatalogEntry,
   'version' | 'cardCount' | 'sizeBytes' | 'hasAudio' | 'previewCards' | 'updatedAt'
 >;
@@ -39,12 +40,6 @@ function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-function serializePages(cards: readonly StoredCard[]): string[] {
-  return Array.from({ length: Math.ceil(cards.length / CARDS_PER_PAGE) }, (_, pageIndex) =>
-    JSON.stringify(cards.slice(pageIndex * CARDS_PER_PAGE, (pageIndex + 1) * CARDS_PER_PAGE)),
-  );
-}
-
 function estimateSpeechBytes({ speech }: StoredCard): number {
   return speech ? SPEECH_BASE_BYTES + SPEECH_BYTES_PER_TEXT_BYTE * Buffer.byteLength(speech.text) : 0;
 }
@@ -57,7 +52,7 @@ export async function saveCatalogCourse(
   { firestore, getTime }: ServerDependencies,
   { details, cards, mediaSizeBytes }: CourseContent,
 ): Promise<SaveOutcome> {
-  const pages = serializePages(cards);
+  const pages = splitIntoChunks(cards, CARDS_PER_PAGE).map((pageCards) => JSON.stringify(pageCards));
   const pageSizes = pages.map((page) => Buffer.byteLength(page));
   const textSizeBytes = sumValues(pageSizes);
   if (textSizeBytes > MAX_COURSE_TEXT_BYTES || Math.max(...pageSizes) > MAX_PAGE_BYTES) {

@@ -1,6 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError } from 'firebase-functions/https';
 
+import { getDeletionMarkerCollection, getRevocationReference } from './accountMarkers';
+
 export interface Caller {
   readonly userId: string;
   /** When the user last presented a credential, in epoch milliseconds with a resolution of one second. */
@@ -22,8 +24,8 @@ export async function authenticateCaller(
     requestHost: rawRequest.headers.host,
   };
   const [deletionMarker, revocation] = await firestore.getAll(
-    firestore.doc(`deletedUsers/${caller.userId}`),
-    firestore.doc(`sessionRevocations/${caller.userId}`),
+    getDeletionMarkerCollection(firestore).doc(caller.userId),
+    getRevocationReference(firestore, caller.userId),
   );
   if (deletionMarker.exists) throw new HttpsError('unauthenticated', 'The account has been deleted');
   if (revocation.exists && caller.signedInAt < revocation.get('revokedAt')) {

@@ -25,13 +25,19 @@ type Handler<Contract extends CallableContract, Context> = (
   context: Context,
 ) => Promise<ResponseOf<Contract>>;
 
+/** The client SDKs encode an undefined payload or field, such as an absent `threadId`, as null. */
+function omitNullFields(payload: unknown): unknown {
+  if (typeof payload !== 'object' || Array.isArray(payload)) return payload;
+  return Object.fromEntries(Object.entries(payload ?? {}).filter(([, value]) => value !== null));
+}
+
 async function runHandler<Contract extends CallableContract, Context>(
   contract: Contract,
   handler: Handler<Contract, Context>,
   payload: unknown,
   context: Context,
 ): Promise<unknown> {
-  const result = contract.requestSchema.safeParse(payload);
+  const result = contract.requestSchema.safeParse(omitNullFields(payload));
   if (!result.success) {
     throw new HttpsError(
       'invalid-argument',

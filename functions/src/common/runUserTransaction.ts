@@ -1,6 +1,8 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
+import { isAccountDeleted } from './accountMarkers';
+
 /**
  * Runs a transaction that creates documents of `userId`. Reading the deletion marker orders it against
  * deleteAccount: it either commits before the deletion starts, which then removes its writes, or it rejects.
@@ -11,8 +13,9 @@ export function runUserTransaction<Result>(
   updateDocuments: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return firestore.runTransaction(async (transaction) => {
-    const deletionMarker = await transaction.get(firestore.doc(`deletedUsers/${userId}`));
-    if (deletionMarker.exists) throw new HttpsError('unauthenticated', 'The account has been deleted');
+    if (await isAccountDeleted(firestore, transaction, userId)) {
+      throw new HttpsError('unauthenticated', 'The account has been deleted');
+    }
     return updateDocuments(transaction);
   });
 }

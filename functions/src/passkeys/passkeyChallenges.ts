@@ -13,7 +13,7 @@ const CHALLENGE_BYTE_COUNT = 32;
 const CHALLENGE_RATE_LIMIT: RateLimit = { action: 'issueChallenge', maxCount: 120, windowMs: HOUR_MS };
 
 /** What a challenge may be used for. */
-export interface ChallengeScope {
+interface ChallengeScope {
   readonly ceremony: 'registration' | 'authentication';
   /** Null if any user's passkey may answer. */
   readonly userId: string | null;

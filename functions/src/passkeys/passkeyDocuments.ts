@@ -13,7 +13,7 @@ export interface PasskeyCredential {
 }
 
 /** `passkeys/{id}` */
-export interface PasskeyDocument extends PasskeySummary {
+interface PasskeyDocument extends PasskeySummary {
   readonly userId: string;
   readonly credential: PasskeyCredential;
 }

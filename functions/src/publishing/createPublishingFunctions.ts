@@ -13,7 +13,8 @@ export function createPublishingFunctions(
       dependencies,
       publishCourseContract,
       (request, { userId }) => publishCourse(dependencies, userId, request),
-      { memory: '1GiB' },
+      // A call holds up to 10,000 cards in memory.
+      { memory: '1GiB', concurrency: 4 },
     ),
     unpublishCourse: defineCallable(
       dependencies,

@@ -1,6 +1,7 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import type { RequestOf } from '@/domain/callable';
 import { cardTextSchema } from '@/domain/card';
-import { compareCardPositions } from '@/domain/cardOrder';
 import { MAX_CATALOG_CARD_COUNT } from '@/domain/catalog/courseCards';
 import {
   checkPublishedCardCount,
@@ -22,6 +23,12 @@ const PUBLICATION_RATE_LIMIT: RateLimit = {
   windowMs: DAY_MS,
 };
 
+const ABSENT_TEXT_FIELDS = { description: '', example: '', note: '' };
+
+function isCourseDeleted(course: DocumentSnapshot): boolean {
+  return !course.exists || course.get('isDeleted') === true;
+}
+
 /** Publishes the server's copy of one of the user's own courses. */
 export async function publishCourse(
   dependencies: ServerDependencies,
@@ -34,32 +41,35 @@ export async function publishCourse(
     userReference,
     userReference.collection('courses').doc(courseId),
   );
-  if (course.get('isDeleted') !== false) return { status: 'not_found' };
+  if (isCourseDeleted(course)) return { status: 'not_found' };
 
+  // Ordering leaves out the tombstones, which have no position.
   const cardsQuery = userReference
     .collection('cards')
     .where('courseId', '==', courseId)
-    .where('isDeleted', '==', false)
+    .orderBy('position')
     .limit(MAX_CATALOG_CARD_COUNT + 1);
   // Counting costs one read per 1,000 cards, so a refusal for size reads none of them.
   const countStatus = checkPublishedCardCount((await cardsQuery.count().get()).data().count);
   if (countStatus) return { status: countStatus };
-  if (!(await consumeRateLimit(dependencies, PUBLICATION_RATE_LIMIT, userId)))
+  if (!(await consumeRateLimit(dependencies, PUBLICATION_RATE_LIMIT, userId))) {
     return { status: 'rate_limited' };
+  }
 
-  const { docs: cardSnapshots } = await cardsQuery.get();
+  const { docs: cards } = await cardsQuery.get();
   const outcome = await publishCourseContent(dependencies, {
     userId,
     authorName: profile.get('displayName') ?? '',
-    course: { ...courseFieldsSchema.parse(course.data()), id: courseId },
+    course: { ...courseFieldsSchema.parse({ ...ABSENT_TEXT_FIELDS, ...course.data() }), id: courseId },
     level,
-    cards: cardSnapshots
-      .map((card) => ({ ...cardTextSchema.parse(card.data()), id: card.id, position: card.get('position') }))
-      .sort(compareCardPositions),
+    cards: cards.map((card) => ({
+      ...cardTextSchema.parse({ ...ABSENT_TEXT_FIELDS, ...card.data() }),
+      id: card.id,
+    })),
   });
 
   // A deletion of the course during this call found nothing to unpublish.
-  if ((await course.ref.get()).get('isDeleted') !== false) {
+  if (isCourseDeleted(await course.ref.get())) {
     await unpublishCourse(firestore, userId, courseId);
     return { status: 'not_found' };
   }

@@ -1,7 +1,8 @@
 import { getCatalogCollection } from '@/functions/src/catalog/catalogDocuments';
-import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { withdrawCourse } from '@/functions/src/catalog/withdrawCourse';
-import { deleteReports } from '@/functions/src/reports/contentReports';
+import { deleteQueryResults } from '@/functions/src/common/deleteQueryResults';
+import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { getReportCollection } from '@/functions/src/reports/contentReports';
 
 /**
  * Removes every trace of `userId` from the catalog and the reports. With `keepsPublishedCourses`, the courses
@@ -12,15 +13,16 @@ export async function removeAuthorContent(
   userId: string,
   { keepsPublishedCourses }: { readonly keepsPublishedCourses: boolean },
 ): Promise<void> {
+  const reports = getReportCollection(firestore);
   const { docs: courses } = await getCatalogCollection(firestore).where('ownerId', '==', userId).get();
   for (const course of courses) {
     if (keepsPublishedCourses && course.data().published) {
       await course.ref.update({ ownerId: null, authorName: '' });
     } else {
       await withdrawCourse(firestore, course.id);
-      await deleteReports(firestore, 'target.courseId', course.id);
+      await deleteQueryResults(reports.where('target.courseId', '==', course.id));
       await course.ref.delete();
     }
   }
-  await deleteReports(firestore, 'reporterId', userId);
+  await deleteQueryResults(reports.where('reporterId', '==', userId));
 }

@@ -3,7 +3,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { ReportForm, ReportTarget } from '@/domain/catalog/reports';
 
 /** `contentReports/{id}`. A report exists until the operator resolves it. */
-export interface ContentReport extends ReportForm {
+interface ContentReport extends ReportForm {
   readonly target: ReportTarget;
   /** The reported course's title and card's text at the time of the report, read by the server. */
   readonly excerpt: string;
@@ -29,13 +29,4 @@ export async function resolveReport(firestore: Firestore, reportId: string): Pro
   const report = await getReportCollection(firestore).doc(reportId).get();
   await report.ref.delete();
   return report.exists;
-}
-
-export async function deleteReports(
-  firestore: Firestore,
-  field: 'reporterId' | 'target.courseId',
-  value: string,
-): Promise<void> {
-  const { docs } = await getReportCollection(firestore).where(field, '==', value).select().get();
-  await Promise.all(docs.map((report) => report.ref.delete()));
 }

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { UserRecord } from 'firebase-admin/auth';
 
+import { getRevocationReference } from '@/functions/src/common/accountMarkers';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 
 /** The resolution of a token's `auth_time` and of Firebase's revocation time. */
@@ -33,6 +34,6 @@ export async function claimUnverifiedAccount(
   await setTimeout(AUTH_TIME_RESOLUTION_MS);
   const revokedAt = Math.floor(getTime() / AUTH_TIME_RESOLUTION_MS) * AUTH_TIME_RESOLUTION_MS;
   await auth.revokeRefreshTokens(user.uid);
-  await firestore.doc(`sessionRevocations/${user.uid}`).set({ revokedAt });
+  await getRevocationReference(firestore, user.uid).set({ revokedAt });
   return auth.updateUser(user.uid, { email, emailVerified: true });
 }

@@ -4,7 +4,7 @@ export interface SpeechRequest {
   readonly lang: string;
 }
 
-export interface SpeechAudio {
+interface SpeechAudio {
   readonly bytes: Uint8Array;
   /** Always MP3: a card's audio id, which names the file on a device, is fixed before synthesis. */
   readonly contentType: 'audio/mpeg';

@@ -9,8 +9,13 @@ interface SyncContract extends CallableContract {
   readonly requestSchema: z.ZodType<{ userId?: string }>;
 }
 
-/** Deleting the largest course removes 200,000 documents. A call that times out resumes when repeated. */
-const SYNC_OPTIONS = { timeoutSeconds: 300, memory: '512MiB' } as const;
+const SYNC_OPTIONS = {
+  // Deleting the largest course removes 200,000 documents. A call that times out resumes when repeated.
+  timeoutSeconds: 300,
+  // A page of a restore holds up to 5,000 documents.
+  memory: '1GiB',
+  concurrency: 20,
+} as const;
 
 /** Defines a callable that refuses a request made for another account than the caller's. */
 export function defineSyncCallable<Contract extends SyncContract>(

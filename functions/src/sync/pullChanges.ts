@@ -1,22 +1,8 @@
-import {
-  type DocumentReference,
-  FieldPath,
-  type Query,
-  type QueryDocumentSnapshot,
-  Timestamp,
-} from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { deviceDailyStatsSchema } from '@/domain/dailyStats';
 import { reviewItemSchema } from '@/domain/reviewItem';
-import {
-  type Cursor,
-  PULL_PAGE_SIZE,
-  pullChangesContract,
-  PULLED_COLLECTIONS,
-  type PulledCollection,
-  type PulledDocuments,
-  type PullPosition,
-} from '@/domain/sync/contracts';
+import { pullChangesContract, type PulledCollection, type PulledDocuments } from '@/domain/sync/contracts';
 import {
   cardDocumentSchema,
   courseDocumentSchema,
@@ -25,64 +11,27 @@ import {
   parseProfileDocument,
 } from '@/domain/sync/documents';
 import type { Callable } from '@/functions/src/common/defineCallable';
+import { parseDocuments } from '@/functions/src/common/parseDocuments';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
+import { pullEntitlements } from '@/functions/src/entitlements/pullEntitlements';
 
+import { advanceCursors, type ChangePage, countChanges, readChangePages } from './changePages';
 import { defineSyncCallable } from './defineSyncCallable';
-import { parseDocuments } from './parseDocuments';
-import { readEntitlements } from './readEntitlements';
 import { fromReviewItemDocument } from './reviewItemDocument';
 
-type Pages = ReadonlyMap<PulledCollection, readonly QueryDocumentSnapshot[]>;
-
-function createChangesQuery(
-  user: DocumentReference,
-  collection: PulledCollection,
-  position: PullPosition,
-): Query {
-  const query = user.collection(collection).orderBy('committedAt').orderBy(FieldPath.documentId());
-  const cursor = position.cursors[collection];
-  return cursor
-    ? query.startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId)
-    : query;
-}
-
-async function readPages(user: DocumentReference, position: PullPosition): Promise<Pages> {
-  const entries = PULLED_COLLECTIONS.map(async (collection) => {
-    const { docs } = await createChangesQuery(user, collection, position).limit(PULL_PAGE_SIZE).get();
-    return [collection, docs] as const;
-  });
-  return new Map(await Promise.all(entries));
-}
-
-async function countChanges(user: DocumentReference, position: PullPosition): Promise<number> {
-  const snapshots = await Promise.all(
-    PULLED_COLLECTIONS.map((collection) => createChangesQuery(user, collection, position).count().get()),
-  );
-  return snapshots.reduce((sum, snapshot) => sum + snapshot.data().count, 0);
-}
-
-function getCursor(snapshot: QueryDocumentSnapshot): Cursor {
-  const { seconds, nanoseconds } = snapshot.get('committedAt') as Timestamp;
-  return { seconds, nanoseconds, documentId: snapshot.id };
-}
-
-function advanceCursors(position: PullPosition, pages: Pages): PullPosition['cursors'] {
-  const cursors = { ...position.cursors };
-  for (const [collection, page] of pages) {
-    if (page.length > 0) cursors[collection] = getCursor(page[page.length - 1]);
+function parsePages(pages: readonly ChangePage[]): PulledDocuments {
+  function getSnapshots(collection: PulledCollection): readonly QueryDocumentSnapshot[] {
+    return pages.find((page) => page.collection === collection)?.snapshots ?? [];
   }
-  return cursors;
-}
 
-function parsePages(pages: Pages): PulledDocuments {
   return {
-    courses: parseDocuments(pages.get('courses') ?? [], courseDocumentSchema),
-    cards: parseDocuments(pages.get('cards') ?? [], cardDocumentSchema),
-    reviewItems: parseDocuments(pages.get('reviewItems') ?? [], reviewItemSchema, (snapshot) =>
+    courses: parseDocuments(getSnapshots('courses'), courseDocumentSchema),
+    cards: parseDocuments(getSnapshots('cards'), cardDocumentSchema),
+    reviewItems: parseDocuments(getSnapshots('reviewItems'), reviewItemSchema, (snapshot) =>
       fromReviewItemDocument(snapshot.data()),
     ),
-    enrollments: parseDocuments(pages.get('enrollments') ?? [], enrollmentSchema),
-    dailyReviewStats: parseDocuments(pages.get('dailyReviewStats') ?? [], deviceDailyStatsSchema),
+    enrollments: parseDocuments(getSnapshots('enrollments'), enrollmentSchema),
+    dailyReviewStats: parseDocuments(getSnapshots('dailyReviewStats'), deviceDailyStatsSchema),
   };
 }
 
@@ -94,13 +43,17 @@ export function createPullChanges(dependencies: ServerDependencies): Callable {
     pullChangesContract,
     async ({ position, includeTotalCount }, userId) => {
       // The head is read before the pages, so that they hold at least everything up to its revision.
-      const [[user, head], entitlements] = await Promise.all([
-        firestore.getAll(firestore.doc(`users/${userId}`), firestore.doc(getSyncHeadPath(userId))),
-        readEntitlements(firestore, userId),
-      ]);
+      const [user, head] = await firestore.getAll(
+        firestore.doc(`users/${userId}`),
+        firestore.doc(getSyncHeadPath(userId)),
+      );
       const revision: number = head.get('revision') ?? 0;
-      const pages: Pages = revision === position.revision ? new Map() : await readPages(user.ref, position);
-      const hasMorePages = [...pages.values()].some((page) => page.length === PULL_PAGE_SIZE);
+      const hasChanges = revision !== position.revision;
+      const [pages, { entitlements, checksum }] = await Promise.all([
+        hasChanges ? readChangePages(user.ref, position) : [],
+        pullEntitlements(firestore, userId, hasChanges ? undefined : position.entitlementChecksum),
+      ]);
+      const hasNextPage = pages.some((page) => page.hasNextPage);
       const userData = user.data();
 
       return {
@@ -108,8 +61,12 @@ export function createPullChanges(dependencies: ServerDependencies): Callable {
         profile: userData ? parseProfileDocument(userId, userData) : null,
         entitlements,
         documents: parsePages(pages),
-        position: { cursors: advanceCursors(position, pages), revision: hasMorePages ? null : revision },
-        totalCount: hasMorePages && includeTotalCount ? await countChanges(user.ref, position) : null,
+        position: {
+          cursors: advanceCursors(position, pages),
+          revision: hasNextPage ? null : revision,
+          entitlementChecksum: checksum,
+        },
+        totalCount: hasNextPage && includeTotalCount ? await countChanges(user.ref, position) : null,
       };
     },
   );

@@ -1,10 +1,11 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { ReviewItem } from '@/domain/reviewItem';
 import type { ServerDocumentStore, StoredReviewLog } from '@/domain/sync/acceptChanges';
 import { type CardDocument, type CourseDocument, getSyncHeadPath } from '@/domain/sync/documents';
 import { runUserTransaction } from '@/functions/src/common/runUserTransaction';
 
+import { advanceSyncHead } from './advanceSyncHead';
 import { BufferedCollection } from './BufferedCollection';
 import { fromReviewItemDocument, toReviewItemDocument } from './reviewItemDocument';
 
@@ -38,7 +39,8 @@ export function runSyncTransaction<Result>(
       (item) => toReviewItemDocument(item, userId),
     );
 
-    const head = await transaction.get(firestore.doc(getSyncHeadPath(userId)));
+    // Locks the head, which serializes the user's commits.
+    await transaction.get(firestore.doc(getSyncHeadPath(userId)));
     await Promise.all([
       courses.loadByIds(courseIds),
       cards.loadByIds(cardIds),
@@ -64,7 +66,7 @@ export function runSyncTransaction<Result>(
       (sum, collection) => sum + collection.flushWrites(),
       0,
     );
-    if (writeCount > 0) transaction.set(head.ref, { revision: FieldValue.increment(1) }, { merge: true });
+    if (writeCount > 0) advanceSyncHead(firestore, transaction, userId);
     return result;
   });
 }

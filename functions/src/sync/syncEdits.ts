@@ -1,17 +1,18 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import { acceptEdit } from '@/domain/sync/acceptChanges';
 import { type Edit, editSchema } from '@/domain/sync/changes';
 import { syncEditsContract } from '@/domain/sync/contracts';
 import type { Callable } from '@/functions/src/common/defineCallable';
+import { deleteQueryResults } from '@/functions/src/common/deleteQueryResults';
+import { MAX_DOCUMENTS_PER_COMMIT } from '@/functions/src/common/firestoreLimits';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { unpublishCourse } from '@/functions/src/publishing/unpublishCourse';
 
 import { defineSyncCallable } from './defineSyncCallable';
 import { type ReadSet, runSyncTransaction } from './runSyncTransaction';
-
-const DELETE_BATCH_SIZE = 500;
 
 function getReadSet(edits: readonly Edit[]): ReadSet {
   const historyItemIds = edits.flatMap((edit) => (edit.type === 'undoReview' ? [edit.log.reviewItemId] : []));
@@ -24,48 +25,45 @@ function getReadSet(edits: readonly Edit[]): ReadSet {
   };
 }
 
-/** Leaves no tombstones: devices drop these documents when they pull the course's tombstone. */
-async function deleteCourseDocuments(
+/** Resolves to 'accepted', or to the reason for the rejection, for each of `results`. */
+function commitEdits(
   firestore: Firestore,
-  collectionPath: string,
-  courseId: string,
-): Promise<void> {
-  const query = firestore
-    .collection(collectionPath)
-    .where('courseId', '==', courseId)
-    .select()
-    .limit(DELETE_BATCH_SIZE);
-  let page = await query.get();
-  while (!page.empty) {
-    const batch = firestore.batch();
-    for (const document of page.docs) batch.delete(document.ref);
-    await batch.commit();
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+  userId: string,
+  results: readonly z.ZodSafeParseResult<Edit>[],
+): Promise<string[]> {
+  const edits = results.flatMap((result) => result.data ?? []);
+  return runSyncTransaction(firestore, userId, getReadSet(edits), (store) =>
+    results.map((result) =>
+      result.success ? acceptEdit(store, result.data) : z.prettifyError(result.error),
+    ),
+  );
 }
 
+/** Leaves no tombstones: devices drop these documents when they pull the course's tombstone. */
+async function deleteCourseContent(firestore: Firestore, userId: string, courseId: string): Promise<void> {
+  await unpublishCourse(firestore, userId, courseId);
+  await Promise.all(
+    ['cards', 'reviewItems'].map((name) =>
+      deleteQueryResults(firestore.collection(`users/${userId}/${name}`).where('courseId', '==', courseId)),
+    ),
+  );
+}
+
+/** A call takes several commits. If it is interrupted, the device gets no response and repeats every edit. */
 export function createSyncEdits(dependencies: ServerDependencies): Callable {
   const { firestore } = dependencies;
 
   return defineSyncCallable(dependencies, syncEditsContract, async (request, userId) => {
     const results = request.edits.map((payload) => editSchema.safeParse(payload));
-    const edits = results.flatMap((result) => (result.success ? [result.data] : []));
-    const statuses = await runSyncTransaction(firestore, userId, getReadSet(edits), (store) =>
-      results.map((result) =>
-        result.success ? acceptEdit(store, result.data) : z.prettifyError(result.error),
-      ),
-    );
-
-    // Too large for the transaction. If it is interrupted, the device gets no response and repeats the edit.
-    for (const [index, { data: edit }] of results.entries()) {
-      if (edit?.type !== 'deleteCourse' || statuses[index] !== 'accepted') continue;
-      await unpublishCourse(firestore, userId, edit.courseId);
-      await Promise.all(
-        ['cards', 'reviewItems'].map((name) =>
-          deleteCourseDocuments(firestore, `users/${userId}/${name}`, edit.courseId),
-        ),
-      );
+    const statuses: string[] = [];
+    for (const chunk of splitIntoChunks(results, MAX_DOCUMENTS_PER_COMMIT)) {
+      statuses.push(...(await commitEdits(firestore, userId, chunk)));
     }
+
+    const deletedCourseIds = results.flatMap(({ data: edit }, index) =>
+      edit?.type === 'deleteCourse' && statuses[index] === 'accepted' ? edit.courseId : [],
+    );
+    for (const courseId of new Set(deletedCourseIds)) await deleteCourseContent(firestore, userId, courseId);
 
     return {
       rejectedEdits: statuses.flatMap((reason, index) => (reason === 'accepted' ? [] : [{ index, reason }])),

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { Command } from 'commander';
 
+import { getAccessStatus } from '@/domain/billing/accessStatus';
 import { DAY_MS, HOUR_MS } from '@/domain/localDate';
 import { createAccessCodeFunctions } from '@/functions/src/accessCodes/createAccessCodeFunctions';
 import { createAccessCodes } from '@/functions/src/accessCodes/manageAccessCodes';
 import { registerAccessCodeCommands } from '@/scripts/admin/registerAccessCodeCommands';
 import { importCourseOnSale } from '@/tests/support/billing/accessFixtures';
 import { callAsUser, readCollection, server } from '@/tests/support/server';
+
+jest.mock('firebase-functions/logger');
 
 const START_TIME = Date.UTC(2027, 0, 1);
 
@@ -99,6 +102,49 @@ describe('redeemCode', () => {
 
     serverTime += HOUR_MS;
     expect(await redeemAsUser(code)).toMatchObject({ status: 'redeemed' });
+  });
+});
+
+describe('a code that the operator wrote', () => {
+  async function writeCode(fields = {}, prefix = 'GIFT') {
+    const code = `${prefix}-${randomUUID()}`.toUpperCase();
+    const document = { code, grantsKind: 'subscription', days: 30, maxUses: 1, uses: 0, ...fields };
+    await server.firestore.doc(`accessCodes/${code}`).set(document);
+    return code;
+  }
+
+  test.each(['SUMMER 2027', 'ŁÓDŹ', 'ПОДАРОК!'])('can contain "%s"', async (prefix) => {
+    const code = await writeCode({}, prefix);
+
+    expect(await redeemAsUser(code.toLowerCase())).toMatchObject({
+      status: 'redeemed',
+      entitlement: { kind: 'subscription', endsAt: START_TIME + 30 * DAY_MS },
+    });
+  });
+
+  test('extends an earlier code of another kind', async () => {
+    await redeemAsUser(await writeCode({ grantsKind: 'trial' }));
+    const { entitlement } = await redeemAsUser(await writeCode());
+
+    expect(entitlement.endsAt).toBe(START_TIME + 60 * DAY_MS);
+  });
+
+  test('is not presented as a subscription that renews', async () => {
+    const { entitlement } = await redeemAsUser(await writeCode());
+
+    expect(getAccessStatus({ entitlements: [entitlement], now: START_TIME }).state).toBe('code');
+  });
+
+  test.each([
+    { days: '30' },
+    { grantsKind: 'premium' },
+    { grantsKind: 'purchase' },
+    { expiresAt: '2020-01-01' },
+  ])('is unknown and keeps its use with %j', async (fields) => {
+    const code = await writeCode(fields);
+
+    expect(await redeemAsUser(code)).toEqual({ status: 'unknown' });
+    expect(await readUseCount(code)).toBe(0);
   });
 });
 

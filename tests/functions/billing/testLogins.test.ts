@@ -4,7 +4,7 @@ import { hasCourseAccess } from '@/domain/access';
 import { getAccessStatus } from '@/domain/billing/accessStatus';
 import { DAY_MS } from '@/domain/localDate';
 import { redeemCode } from '@/functions/src/accessCodes/redeemCode';
-import { readEntitlements } from '@/functions/src/sync/readEntitlements';
+import { readEntitlements } from '@/functions/src/entitlements/entitlementDocuments';
 import { importCourseOnSale } from '@/tests/support/billing/accessFixtures';
 import { readCollection, server } from '@/tests/support/server';
 

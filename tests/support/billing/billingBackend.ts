@@ -4,7 +4,7 @@ import { hasCourseAccess } from '@/domain/access';
 import { MONTHLY_PRODUCT_ID } from '@/domain/billing/products';
 import { DAY_MS } from '@/domain/localDate';
 import { createBillingFunctions } from '@/functions/src/billing/createBillingFunctions';
-import { readEntitlements } from '@/functions/src/sync/readEntitlements';
+import { readEntitlements } from '@/functions/src/entitlements/entitlementDocuments';
 import { callAsUser, server } from '@/tests/support/server';
 
 import { FakeAppStoreApi } from './FakeAppStoreApi';

@@ -18,12 +18,12 @@ const replySchema = z.object({
 
 export type CardsReply = z.infer<typeof replySchema>;
 
-export interface CardsInput {
+interface CardsInput {
   readonly excludedFronts: readonly string[];
   readonly message: string;
 }
 
-export interface CardsRequest {
+interface CardsRequest {
   readonly source: CardSource;
   readonly nativeLang: string;
   readonly excludedFronts: readonly string[];

@@ -23,7 +23,7 @@ const UNKNOWN_TRANSACTION_ERRORS: readonly unknown[] = [
 
 const notificationBodySchema = z.object({ signedPayload: z.string() });
 
-export interface AppStoreSettings extends AppStoreClientSettings {
+interface AppStoreSettings extends AppStoreClientSettings {
   readonly appAppleId: number;
   /** DER-encoded. */
   readonly rootCertificates: Buffer[];

@@ -19,7 +19,7 @@ const errorBodySchema = z.object({
   error: z.object({ errors: z.array(z.object({ reason: z.string().optional() })).default([]) }),
 });
 
-export interface PlaySettings {
+interface PlaySettings {
   readonly baseUrl: string;
   readonly packageName: string;
   readonly getAccessToken: () => Promise<string>;
