@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { CHIP_SCROLL_PROPS } from '@/components/ui/ChipGroup';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useI18n } from '@/contexts/I18nContext';
 import { useUserData } from '@/hooks/useUserData';
+
+/** Hundreds of chips would take longer to render than the rest of the screen. */
+const INITIAL_CHIP_COUNT = 12;
 
 type CourseFilterProps = { courseId: string | undefined; onChange: (courseId: string | undefined) => void };
 
@@ -13,21 +15,26 @@ export function CourseFilter({ courseId, onChange }: CourseFilterProps): ReactEl
   const courses = useUserData((state) => state.courses);
   // The course that the screen opened with comes first, so that it is visible without scrolling.
   const [firstCourseId] = useState(courseId);
+  const [isExpanded, setIsExpanded] = useState(false);
   const options = [
     { id: undefined, title: t('statistics.allCourses') },
     ...courses.filter(({ id }) => id === firstCourseId),
     ...courses.filter(({ id }) => id !== firstCourseId),
   ];
+  const shownOptions = isExpanded ? options : options.slice(0, INITIAL_CHIP_COUNT);
 
   return (
-    <FlatList
-      {...CHIP_SCROLL_PROPS}
-      data={options}
-      keyExtractor={({ id }) => id ?? ''}
-      windowSize={5}
-      renderItem={({ item: { id, title } }) => (
-        <Chip label={title} isSelected={id === courseId} onPress={() => onChange(id)} />
+    <ChipGroup isScrollable>
+      {shownOptions.map(({ id, title }) => (
+        <Chip key={id ?? ''} label={title} isSelected={id === courseId} onPress={() => onChange(id)} />
+      ))}
+      {shownOptions.length < options.length && (
+        <Chip
+          label={t('home.courses.seeAll')}
+          trailingIcon="chevron-forward"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
-    />
+    </ChipGroup>
   );
 }

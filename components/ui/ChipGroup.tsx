@@ -1,12 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 
@@ -21,7 +14,13 @@ export function ChipGroup({ isScrollable = false, style, children }: ChipGroupPr
   if (!isScrollable) return <View style={[styles.wrapping, style]}>{children}</View>;
 
   return (
-    <ScrollView {...CHIP_SCROLL_PROPS} style={[styles.scrollView, style]}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scrollView, style]}
+      contentContainerStyle={styles.scrollContent}
+    >
       {children}
     </ScrollView>
   );
@@ -32,12 +31,3 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   scrollContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });
-
-/** Also gives a virtualised list of chips the layout of a scrollable ChipGroup. */
-export const CHIP_SCROLL_PROPS: ScrollViewProps = {
-  horizontal: true,
-  showsHorizontalScrollIndicator: false,
-  keyboardShouldPersistTaps: 'handled',
-  style: styles.scrollView,
-  contentContainerStyle: styles.scrollContent,
-};

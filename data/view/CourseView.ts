@@ -77,7 +77,8 @@ export class CourseView {
   getTotals(now: number, dayEndsAt: number): TimedTotals {
     if (!this.counter?.coversTime(now, dayEndsAt)) {
       const counter = new CourseCounter(this.cardCount, now, dayEndsAt);
-      this.progress.fillCounter(counter);
+      // Without cards, as in a locked course on a new device, every item would be decoded only to be left out.
+      if (this.cardCount > 0) this.progress.fillCounter(counter);
       this.counter = counter;
     }
     return this.counter.getTotals(now);

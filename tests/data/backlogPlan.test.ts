@@ -110,3 +110,22 @@ test('a plan has no progress after its end date', async () => {
   clock.setTime(NOW + 3 * DAY_MS);
   expect(await loadBacklogProgress(database, clock)).toBeNull();
 });
+
+test('a sample of a large backlog gives nearly the limit that all its cards give', async () => {
+  const { device, database } = await openLocalDevice({ time: NOW });
+  await createCourse(
+    database,
+    createScheduledCards({ cardCount: 6000, firstDueAt: NOW - 21 * DAY_MS, dayCount: 20 }),
+  );
+  const backlog = {
+    items: await database.listReviewItems(),
+    today: TODAY,
+    timeZone: 'UTC',
+    reviewedTodayCount: 0,
+  };
+
+  const [plan] = (await loadBacklogProposals(database, device.clock)).plans;
+
+  const [expectedPlan] = proposeBacklogPlans(backlog, 6000, null);
+  expect(Math.abs(plan.dailyReviewLimit / expectedPlan.dailyReviewLimit - 1)).toBeLessThan(0.1);
+});
