@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { FakeBilling } from './billing/FakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { emulateFontScale } from './browser/emulateFontScale';
+import { emulateMultilineInputSizing } from './browser/emulateMultilineInputSizing';
 import { preserveCoveredScreenLayout } from './browser/preserveCoveredScreenLayout';
 import { createNativeServices } from './createNativeServices';
 import { DevApp } from './DevApp';
@@ -14,6 +15,7 @@ import { DEV_APP_SETTINGS } from './devAppSettings';
 if (Platform.OS === 'web') {
   preserveCoveredScreenLayout();
   emulateFontScale();
+  emulateMultilineInputSizing();
 }
 
 const platformServices = Platform.OS === 'web' ? createBrowserServices() : createNativeServices();

@@ -10,6 +10,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { CatalogSearchState } from '@/stores/catalogSearchStore';
 
+import { CatalogSkeleton } from './CatalogSkeleton';
 import { NoCoursesFound } from './NoCoursesFound';
 
 type CatalogListStatusProps = { search: CatalogSearchState; isEmpty: boolean };
@@ -34,7 +35,7 @@ export function CatalogListStatus({ search, isEmpty }: CatalogListStatusProps): 
       />
     ) : null;
   }
-  if (status === 'loading') return <LoadingState />;
+  if (status === 'loading') return isEmpty ? <CatalogSkeleton /> : <LoadingState />;
   if (status === 'failed') {
     return isEmpty ? (
       <ErrorState title={t('catalog.loadFailed')} onRetry={loadMoreEntries} />

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
+import { PhoneticReading } from '@/components/cards/PhoneticReading';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -48,12 +49,8 @@ export function CoursePreview({ entry }: { entry: CatalogEntry }): ReactElement 
               <AppText variant="bodyStrong" lang={langTo} style={styles.text}>
                 {front}
               </AppText>
-              {!!phoneticReading && (
-                <AppText variant="caption" color="accent" style={styles.text}>
-                  {phoneticReading}
-                </AppText>
-              )}
-              {back !== front && (
+              <PhoneticReading variant="caption" text={phoneticReading} style={styles.text} />
+              {(back !== front || langFrom !== langTo) && (
                 <AppText variant="caption" color="textMuted" lang={langFrom} style={styles.text}>
                   {back}
                 </AppText>

@@ -14,8 +14,11 @@ export function NoCoursesFound({ filters, onChange }: NoCoursesFoundProps): Reac
   const { t } = useI18n();
   const navigation = useNavigation();
   const { searchText, langFrom, langTo } = filters;
-  const clearedFilters = { ...EMPTY_CATALOG_FILTERS, searchText };
-  const hasOnlyLanguageFilters = shallow(filters, { ...EMPTY_CATALOG_FILTERS, langFrom, langTo });
+  const languageFilters = { ...EMPTY_CATALOG_FILTERS, searchText, langFrom, langTo };
+  const hasOtherFilters = !shallow(filters, languageFilters);
+  // The languages are cleared only when no other filter is left.
+  const clearedFilters = hasOtherFilters ? languageFilters : { ...EMPTY_CATALOG_FILTERS, searchText };
+  const hasOnlyLanguageFilters = !hasOtherFilters && searchText === '';
   const title = t(hasOnlyLanguageFilters ? 'catalog.empty.languageTitle' : 'catalog.empty.title');
   useAnnouncement(title);
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AccountAddress } from '@/components/AccountAddress';
+import { IconListItem } from '@/components/IconListItem';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
-import { useAuthSession } from '@/hooks/useAuthSession';
 import { useExport } from '@/hooks/useExport';
 
 const DELETED_ITEMS = [
@@ -20,24 +19,20 @@ const DELETED_ITEMS = [
 
 export function DeletionSummary(): ReactElement {
   const { t } = useI18n();
-  const { user } = useAuthSession();
   const { isExporting, exportAllData } = useExport();
 
   return (
     <Card>
-      <View style={styles.heading}>
+      <View>
         <AppText accessibilityRole="header" variant="subheading">
           {t('deleteAccount.summaryTitle')}
         </AppText>
-        <AppText variant="caption" color="textMuted" lang="en" style={styles.address}>
-          {user?.email ?? user?.phoneNumber}
-        </AppText>
+        <AccountAddress variant="caption" color="textMuted" />
       </View>
       {DELETED_ITEMS.map(({ key, icon }) => (
-        <View key={key} style={styles.item}>
-          <Icon name={icon} size={20} color="danger" />
-          <AppText style={styles.itemText}>{t(`deleteAccount.items.${key}`)}</AppText>
-        </View>
+        <IconListItem key={key} icon={icon} iconColor="danger">
+          <AppText>{t(`deleteAccount.items.${key}`)}</AppText>
+        </IconListItem>
       ))}
       <Button
         label={t('deleteAccount.export')}
@@ -50,10 +45,3 @@ export function DeletionSummary(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'flex-start' },
-  address: { maxWidth: '100%' },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  itemText: { flex: 1 },
-});

@@ -6,12 +6,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { PasskeySummary } from '@/domain/account/passkeys';
 import type { ReauthenticationReason } from '@/domain/account/signInMethods';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSignInAction } from '@/hooks/useSignInAction';
 import { registerPasskey } from '@/stores/account/passkeyFlows';
 
@@ -25,6 +27,7 @@ export function PasskeyManager({ initialPasskeys }: PasskeyManagerProps): ReactE
   const { t } = useI18n();
   const { showToast } = useToast();
   const services = useServices();
+  const isOnline = useIsOnline();
   const { isRunning, error, runAction, clearError } = useSignInAction();
   const [passkeys, setPasskeys] = useState(initialPasskeys);
   const [reauthenticationReason, setReauthenticationReason] = useState<ReauthenticationReason | null>(null);
@@ -49,11 +52,13 @@ export function PasskeyManager({ initialPasskeys }: PasskeyManagerProps): ReactE
           label={t('passkeys.add')}
           icon="add"
           isLoading={isRunning}
+          isDisabled={!isOnline}
           onPress={() => runAction(addPasskey)}
         />
       }
     >
-      {error && <Banner tone="danger" message={error.text} />}
+      {!isOnline && <OfflineBanner />}
+      {isOnline && error && <Banner tone="danger" message={error.text} />}
       {passkeys.length === 0 ? (
         <EmptyState
           icon="finger-print"

@@ -7,6 +7,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { type PasskeySummary, removePasskeyContract } from '@/domain/account/passkeys';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface PasskeyRowProps {
   readonly passkey: PasskeySummary;
@@ -18,6 +19,7 @@ export function PasskeyRow({ passkey, onRemoved }: PasskeyRowProps): ReactElemen
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const { backend } = useServices();
+  const isOnline = useIsOnline();
   const [isRemoving, setIsRemoving] = useState(false);
 
   const name = passkey.deviceName || t('passkeys.unnamed');
@@ -59,6 +61,7 @@ export function PasskeyRow({ passkey, onRemoved }: PasskeyRowProps): ReactElemen
           color="danger"
           accessibilityLabel={t('passkeys.removal.label', { name })}
           isLoading={isRemoving}
+          isDisabled={!isOnline}
           onPress={() => void removePasskey()}
         />
       }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
+import type { PasskeySummary } from '@/domain/account/passkeys';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSignInMethods } from '@/hooks/useSignInMethods';
 
@@ -13,9 +14,12 @@ import { PasskeyManager } from './PasskeyManager';
 export function PasskeysScreen(): ReactElement {
   const { t } = useI18n();
   const isOnline = useIsOnline();
-  const methods = useSignInMethods(isOnline);
+  // Once loaded, the list outlasts a lost connection, which would otherwise close an open code entry.
+  const [passkeys, setPasskeys] = useState<readonly PasskeySummary[] | null>(null);
+  const methods = useSignInMethods(isOnline || passkeys !== null);
+  if (passkeys === null && methods.data) setPasskeys(methods.data.passkeys);
 
-  if (methods.status === 'loaded') return <PasskeyManager initialPasskeys={methods.data.passkeys} />;
+  if (passkeys) return <PasskeyManager initialPasskeys={passkeys} />;
   return (
     <Screen title={t('passkeys.title')}>
       {!isOnline && (

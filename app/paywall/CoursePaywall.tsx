@@ -4,6 +4,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/contexts/I18nContext';
+import { isKidsCourse } from '@/domain/catalog/series';
 import { useCatalogEntry } from '@/hooks/useCatalogEntry';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUserCourse } from '@/hooks/useUserCourse';
@@ -32,7 +33,7 @@ export function CoursePaywall({ courseId, ...paywallProps }: CoursePaywallProps)
   }
 
   const course = entry ?? (enrolledCourse && { ...enrolledCourse, productId: null });
-  const isKidsCourse = entry?.kids ?? (course?.cardKind === 'kids' || course?.series === 'kids');
-  if (isKidsCourse && !isGatePassed) return <ParentalGate onPass={() => setIsGatePassed(true)} />;
+  if (course && isKidsCourse(course) && !isGatePassed)
+    return <ParentalGate onPass={() => setIsGatePassed(true)} />;
   return <Paywall {...paywallProps} course={course} />;
 }

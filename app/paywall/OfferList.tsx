@@ -9,6 +9,7 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Offer } from '@/services/billing';
 
@@ -20,6 +21,7 @@ type OfferListProps = { offers: OffersResult; selectedOffer?: Offer; onSelect: (
 export function OfferList({ offers, selectedOffer, onSelect }: OfferListProps): ReactElement {
   const { t } = useI18n();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
 
   if (!isOnline) return <OfflineBanner message={t('paywall.offline')} />;
   if (offers.status === 'loading') return <LoadingState message={t('paywall.loadingPrices')} />;
@@ -43,23 +45,25 @@ export function OfferList({ offers, selectedOffer, onSelect }: OfferListProps): 
           <OptionCard
             key={offer.productId}
             title={title}
-            description={description}
+            description={isLargeText ? terms : description}
             accessibilityLabel={`${title}. ${terms}`}
             isSelected={offer === selectedOffer}
             onPress={() => onSelect(offer.productId)}
             trailing={
-              <View style={styles.price}>
-                <AppText variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}>
-                  {offer.displayPrice}
-                </AppText>
-                <AppText
-                  variant="caption"
-                  color="textMuted"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
-                >
-                  {period}
-                </AppText>
-              </View>
+              !isLargeText && (
+                <View style={styles.price}>
+                  <AppText variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}>
+                    {offer.displayPrice}
+                  </AppText>
+                  <AppText
+                    variant="caption"
+                    color="textMuted"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+                  >
+                    {period}
+                  </AppText>
+                </View>
+              )
             }
           />
         );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { RootStackParamList } from '@/app/navigation/routes';
 import { AccessOptions } from '@/components/access/AccessOptions';
@@ -20,8 +21,12 @@ import { describeOffer } from './describeOffer';
 import { OfferList } from './OfferList';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanComparison } from './PlanComparison';
+import { PremiumBenefits } from './PremiumBenefits';
 import { RenewalTerms } from './RenewalTerms';
 import { useOffers } from './useOffers';
+
+/** Below this height at the default text size, the benefits follow the offers so that the prices are in view. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
 
 export type PaywallProps = Omit<RootStackParamList['Paywall'], 'courseId'> & {
   course?: CourseMetadata & Pick<CatalogEntry, 'productId'>;
@@ -70,6 +75,8 @@ function CurrentSubscription(): ReactElement | null {
 export function Paywall({ trigger, initialPlan, course }: PaywallProps): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const offers = useOffers(course);
   const [selectedProductId, setSelectedProductId] = useState(
     initialPlan === 'course' ? course?.productId : null,
@@ -84,10 +91,12 @@ export function Paywall({ trigger, initialPlan, course }: PaywallProps): ReactEl
       footer={selectedOffer && <PurchaseButton offer={selectedOffer} />}
     >
       <PaywallHeader trigger={trigger} course={course} />
+      {!isShortScreen && <PremiumBenefits />}
       <CurrentSubscription />
       {offers.hasProducts && (
         <OfferList offers={offers} selectedOffer={selectedOffer} onSelect={setSelectedProductId} />
       )}
+      {isShortScreen && <PremiumBenefits />}
       <AccessOptions />
       <PlanComparison />
       <Button label={t('common.notNow')} variant="ghost" onPress={() => navigation.goBack()} />

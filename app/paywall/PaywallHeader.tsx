@@ -11,8 +11,6 @@ import { createAccessContext, hasCourseAccess } from '@/domain/access';
 import type { CourseMetadata } from '@/domain/course';
 import { useUserData } from '@/hooks/useUserData';
 
-const BENEFITS = ['courses', 'ai', 'offline'] as const;
-
 type PaywallHeaderProps = { trigger: PaywallTrigger; course?: CourseMetadata };
 
 export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactElement {
@@ -26,30 +24,20 @@ export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactEle
   const [heading] = useState(currentHeading);
 
   return (
-    <>
-      <WaveCard>
-        <IconListItem icon="diamond">
-          <AppText variant="label">{t('paywall.productName')}</AppText>
-        </IconListItem>
-        <View style={styles.heading}>
-          <AppText accessibilityRole="header" variant="title">
-            {t(`paywall.headings.${heading}.title`)}
-          </AppText>
-          <AppText>{t(`paywall.headings.${heading}.message`, { course: course?.title ?? '' })}</AppText>
-        </View>
-      </WaveCard>
-      <View style={styles.benefits}>
-        {BENEFITS.map((benefit) => (
-          <IconListItem key={benefit} icon="checkmark-circle">
-            <AppText>{t(`paywall.benefits.${benefit}`)}</AppText>
-          </IconListItem>
-        ))}
+    <WaveCard>
+      <IconListItem icon="diamond">
+        <AppText variant="label">{t('paywall.productName')}</AppText>
+      </IconListItem>
+      <View style={styles.heading}>
+        <AppText accessibilityRole="header" variant="title">
+          {t(`paywall.headings.${heading}.title`)}
+        </AppText>
+        <AppText>{t(`paywall.headings.${heading}.message`, { course: course?.title ?? '' })}</AppText>
       </View>
-    </>
+    </WaveCard>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  benefits: { gap: SPACING.sm, padding: SPACING.xs },
 });

@@ -1,29 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountAddress } from '@/components/AccountAddress';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
+import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
-import { useAuthSession } from '@/hooks/useAuthSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfile } from '@/hooks/useProfile';
 
 export function AccountCard(): ReactElement {
   const { t, formatDate } = useI18n();
-  const { user } = useAuthSession();
+  const isLargeText = useIsLargeText();
   const { createdAt } = useProfile();
 
   return (
     <ListGroup>
-      <ListRow
-        leading={<IconTile icon="person" size={52} />}
-        title={user?.email ?? user?.phoneNumber ?? t('settings.sections.account')}
-        // Addresses and phone numbers run from left to right in every interface language.
-        titleLang="en"
-        subtitle={t('settings.memberSince', { date: formatDate(createdAt) })}
-      />
+      <View accessible style={styles.identity}>
+        {!isLargeText && <IconTile icon="person" size={52} />}
+        <View style={styles.labels}>
+          <AccountAddress variant="bodyStrong" />
+          <AppText variant="caption" color="textMuted">
+            {t('settings.memberSince', { date: formatDate(createdAt) })}
+          </AppText>
+        </View>
+      </View>
       <View style={styles.syncStatus}>
         <SyncStatusRow />
       </View>
@@ -32,5 +35,7 @@ export function AccountCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  labels: { flex: 1 },
   syncStatus: { padding: SPACING.xs },
 });

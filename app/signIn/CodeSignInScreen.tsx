@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { CodeEntry } from '@/components/CodeEntry';
-import { formatDestination } from '@/components/formatDestination';
+import { CodeEntry } from '@/components/signInCode/CodeEntry';
+import { formatDestination } from '@/components/signInCode/formatDestination';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';

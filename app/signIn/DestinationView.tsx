@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LegalNotice } from '@/components/legal/LegalNotice';
-import { SendCodeError } from '@/components/SendCodeError';
+import { SendCodeError } from '@/components/signInCode/SendCodeError';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';

@@ -1,10 +1,10 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/layout';
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { loadCalendarWeeks, type StatisticsScope } from '@/data/statisticsQueries';
 import type { UserDatabase } from '@/data/userDatabase';
@@ -16,10 +16,14 @@ import { HeatMap } from './HeatMap';
 import { QueryResult } from './QueryResult';
 import { useFirstActiveDate } from './useFirstActiveDate';
 
+/** On a narrower screen, seven days of the minimum touch size do not fit between the margins. */
+const MIN_INSET_SCREEN_WIDTH = 360;
+
 export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement {
   const { t, formatDate } = useI18n();
   const [firstWeekdayIndex] = useWeekdayOrder();
   const firstActiveDate = useFirstActiveDate(today);
+  const isEdgeToEdge = useWindowDimensions().width < MIN_INSET_SCREEN_WIDTH;
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(today, monthOffset);
   const monthText = formatDate(monthStart, 'monthAndYear');
@@ -30,7 +34,7 @@ export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement
   );
 
   return (
-    <Card testID="calendar-card" style={styles.card}>
+    <Card testID="calendar-card" style={[styles.card, isEdgeToEdge && styles.edgeToEdge]}>
       <View style={styles.header}>
         <IconButton
           icon="chevron-back"
@@ -54,7 +58,8 @@ export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+  card: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
+  edgeToEdge: { marginHorizontal: -SCREEN_MARGIN, paddingHorizontal: SPACING.xs, borderRadius: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
 });

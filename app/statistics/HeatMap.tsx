@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.md,
   },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -7,10 +7,13 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { useI18n } from '@/contexts/I18nContext';
 import type { ReviewTotals } from '@/domain/dailyStats';
 import { getRetention } from '@/domain/statistics/activity';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function RetentionCard({ totals }: { totals: ReviewTotals }): ReactElement {
   const { t, formatPercent } = useI18n();
+  const isLargeText = useIsLargeText();
   const retention = getRetention(totals);
+  const retentionText = retention === null ? '–' : formatPercent(retention);
   const title = t('statistics.retention.title');
   const summary = t('statistics.retention.summary', {
     passed: totals.learnedPassedCount,
@@ -22,12 +25,15 @@ export function RetentionCard({ totals }: { totals: ReviewTotals }): ReactElemen
       <ListRow
         title={title}
         subtitle={retention === null ? t('statistics.retention.empty') : summary}
+        value={isLargeText ? retentionText : undefined}
         leading={
-          <ProgressRing size={72} tone="success" progress={retention ?? 0} accessibilityLabel={title}>
-            <AppText variant="bodyStrong" allowFontScaling={false}>
-              {retention === null ? '–' : formatPercent(retention)}
-            </AppText>
-          </ProgressRing>
+          !isLargeText && (
+            <ProgressRing size={72} tone="success" progress={retention ?? 0} accessibilityLabel={title}>
+              <AppText variant="bodyStrong" allowFontScaling={false}>
+                {retentionText}
+              </AppText>
+            </ProgressRing>
+          )
         }
       />
     </Card>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconListItem } from '@/components/IconListItem';
+import { CardHeading } from '@/components/ui/CardHeading';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
@@ -17,7 +19,6 @@ import { AccessOptions } from './AccessOptions';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 
 const SYMBOLS: Record<AccessState, { icon: IconName; tone: Tone }> = {
   free: { icon: 'leaf', tone: 'neutral' },
@@ -47,20 +48,12 @@ export function SubscriptionCard(): ReactElement {
   return (
     <View testID="subscription-card" style={styles.section}>
       <Card>
-        <View accessible style={styles.summary}>
-          <IconTile {...SYMBOLS[state]} />
-          <View style={styles.labels}>
-            <AppText variant="subheading">{title}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {message}
-            </AppText>
-            {ownedCourseCount > 0 && (
-              <AppText variant="captionStrong" color="accent">
-                {t('access.ownedCourses', { count: ownedCourseCount })}
-              </AppText>
-            )}
-          </View>
-        </View>
+        <CardHeading {...SYMBOLS[state]} title={title} message={message} />
+        {ownedCourseCount > 0 && (
+          <IconListItem icon="checkmark-circle">
+            <AppText variant="captionStrong">{t('access.ownedCourses', { count: ownedCourseCount })}</AppText>
+          </IconListItem>
+        )}
         {isManagedByStore(state) ? (
           <Button
             label={t('access.manage')}
@@ -84,6 +77,4 @@ export function SubscriptionCard(): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  labels: { flex: 1, gap: 2 },
 });

@@ -8,6 +8,7 @@ import { useUserStores } from '@/contexts/StoresContext';
 import type { CatalogEntry } from '@/domain/catalog/catalogEntry';
 import { useCourseLabels } from '@/hooks/useCourseLabels';
 import { useIsCourseLocked } from '@/hooks/useIsCourseLocked';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUserData } from '@/hooks/useUserData';
 
 import { CourseBadges } from './CourseBadges';
@@ -29,6 +30,7 @@ export function CatalogRow({
   const navigation = useNavigation();
   const { downloadsStore } = useUserStores();
   const { origin, languages, textLang } = useCourseLabels(entry);
+  const isLargeText = useIsLargeText();
   const isLocked = useIsCourseLocked(entry);
   const studiedCount = useUserData((state) => state.overview.byCourseId.get(entry.id)?.studiedCount);
 
@@ -57,7 +59,7 @@ export function CatalogRow({
 
   return (
     <Card testID={testID} onPress={openCourse} style={styles.row}>
-      <SeriesArtwork series={entry.series} size={64} />
+      {!isLargeText && <SeriesArtwork series={entry.series} size={64} />}
       <View style={styles.details}>
         <AppText variant="bodyStrong" lang={textLang} style={styles.text}>
           {entry.title}

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { CodeEntry } from '@/components/CodeEntry';
-import { formatDestination } from '@/components/formatDestination';
+import { CodeEntry } from '@/components/signInCode/CodeEntry';
+import { formatDestination } from '@/components/signInCode/formatDestination';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';

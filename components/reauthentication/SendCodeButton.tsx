@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SendCodeError } from '@/components/SendCodeError';
+import { SendCodeError } from '@/components/signInCode/SendCodeError';
 import { Button } from '@/components/ui/Button';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';

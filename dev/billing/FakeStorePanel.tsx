@@ -97,6 +97,7 @@ export function FakeStorePanel({ billing }: { readonly billing: FakeBilling }): 
             <Touchable
               accessibilityLabel="Open the fake store"
               onPress={() => setIsOpen(true)}
+              hitSlop={SPACING.md}
               style={styles.tab}
             >
               <Icon name="storefront-outline" size={14} />

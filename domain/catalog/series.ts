@@ -17,3 +17,7 @@ export type CourseSeries = (typeof COURSE_SERIES)[number];
 export function isCourseSeries(series: string | null): series is CourseSeries {
   return COURSE_SERIES.some((knownSeries) => knownSeries === series);
 }
+
+export function isKidsCourse(course: { readonly series: string | null; readonly cardKind: string }): boolean {
+  return course.series === 'kids' || course.cardKind === 'kids';
+}

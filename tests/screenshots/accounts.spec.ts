@@ -2,17 +2,17 @@ import { expect, test } from '@playwright/test';
 
 import { HOUR_MS } from '@/domain/localDate';
 import { createTestPhoneNumber, getOtherCode } from '@/tests/support/accounts/inbox';
-import { giveBillingData } from '@/tests/support/billing/giveBillingData';
 import {
   addVirtualAuthenticator,
   enterLatestCode,
   openSignInMethod,
   submitDestination,
 } from '@/tests/support/browser/accounts';
-import { openApp, openSignedInApp } from '@/tests/support/browser/openApp';
+import { openApp } from '@/tests/support/browser/openApp';
 import { createTestEmail } from '@/tests/support/testDevice';
 
 import { captureScreen, t } from './captureScreen';
+import { failNextCall, stubNextCall } from './pageActions';
 
 function clickButton(page, key, parameters = undefined) {
   return page
@@ -24,14 +24,6 @@ function clickButton(page, key, parameters = undefined) {
 async function captureWithText(page, text, name) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
-}
-
-function stubNextCall(page, functionName, result) {
-  return page.route(`**/${functionName}`, (route) => route.fulfill({ json: { result } }), { times: 1 });
-}
-
-function failNextCall(page, functionName) {
-  return page.route(`**/${functionName}`, (route) => route.abort(), { times: 1 });
 }
 
 test('sign-in by e-mailed code', async ({ page }) => {
@@ -73,58 +65,4 @@ test('sign-in by passkey', async ({ page }) => {
   await failNextCall(page, 'startPasskeySignIn');
   await clickButton(page, 'signIn.passkey.submit');
   await captureWithText(page, t('welcome.errors.unreachable'), 'accounts-passkey-sign-in-failed');
-});
-
-test('passkeys', async ({ page, context }) => {
-  await addVirtualAuthenticator(page);
-  const { email } = await openSignedInApp(page);
-  await failNextCall(page, 'getSignInMethods');
-  await clickButton(page, 'home.profile');
-  await clickButton(page, 'passkeys.title');
-  await captureWithText(page, t('welcome.errors.unreachable'), 'accounts-passkeys-failed');
-  await context.setOffline(true);
-  await captureWithText(page, t('passkeys.offline'), 'accounts-passkeys-offline');
-  await context.setOffline(false);
-  await captureWithText(page, t('passkeys.emptyTitle'), 'accounts-passkeys-empty');
-
-  await clickButton(page, 'passkeys.add');
-  await captureWithText(page, t('signIn.email.sendToMe'), 'accounts-passkeys-confirm-email');
-  await clickButton(page, 'signIn.email.sendToMe');
-  await captureWithText(page, t('signIn.email.codeHint'), 'accounts-passkeys-confirm-code');
-  await enterLatestCode(page, email);
-  await captureWithText(page, t('passkeys.neverUsed'), 'accounts-passkeys-list');
-
-  await clickButton(page, 'passkeys.add');
-  await captureWithText(page, t('signIn.errors.passkey_exists'), 'accounts-passkeys-duplicate');
-  await page.getByTestId('remove-passkey').click();
-  await captureWithText(page, t('passkeys.removal.title'), 'accounts-passkeys-remove');
-});
-
-test('deleting the account', async ({ page, context }) => {
-  const { email } = await openSignedInApp(page);
-  await clickButton(page, 'home.profile');
-  await clickButton(page, 'deleteAccount.title');
-  await captureWithText(page, t('deleteAccount.summaryTitle'), 'accounts-delete');
-  await context.setOffline(true);
-  await captureWithText(page, t('deleteAccount.offline'), 'accounts-delete-offline');
-  await context.setOffline(false);
-
-  await page.getByTestId('deletion-confirmation-input').fill(t('deleteAccount.confirmationWord'));
-  await failNextCall(page, 'deleteAccount');
-  await clickButton(page, 'deleteAccount.submit');
-  await captureWithText(page, t('deleteAccount.failed'), 'accounts-delete-failed');
-
-  await stubNextCall(page, 'deleteAccount', { status: 'reauthentication_required' });
-  await clickButton(page, 'deleteAccount.submit');
-  await captureWithText(page, t('signIn.email.sendToMe'), 'accounts-delete-reauthentication');
-  await clickButton(page, 'signIn.email.sendToMe');
-  await enterLatestCode(page, email);
-  await captureWithText(page, t('deleteAccount.done'), 'accounts-deleted');
-});
-
-test('deleting the account of a subscriber', async ({ page }) => {
-  await openSignedInApp(page, { prepare: ({ userId }) => giveBillingData(userId) });
-  await clickButton(page, 'home.profile');
-  await clickButton(page, 'deleteAccount.title');
-  await captureWithText(page, t('deleteAccount.subscription.title'), 'accounts-delete-subscriber');
 });

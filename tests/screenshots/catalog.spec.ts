@@ -69,8 +69,8 @@ test('catalog, filters and a locked course', async ({ page }) => {
 
 test('a course on sale', async ({ page, context }) => {
   const course = await importCourseOnSale({
-    title: 'Italian for Meetings',
-    series: 'business',
+    title: 'Italian Grammar',
+    series: 'grammar',
     level: 'B2',
     langFrom: 'en',
     langTo: 'it',

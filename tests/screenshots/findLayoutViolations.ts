@@ -7,7 +7,8 @@ export function findLayoutViolations(minTouchSize) {
   function queryVisibleElements(selector) {
     return [...document.querySelectorAll(selector)].filter(
       (element) =>
-        element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
+        element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) &&
+        !element.closest('[aria-hidden=true]'),
     );
   }
 

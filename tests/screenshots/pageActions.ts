@@ -62,3 +62,11 @@ export async function suspendRequests(page, urlPattern) {
     await page.unroute(urlPattern);
   };
 }
+
+export function stubNextCall(page, functionName, result) {
+  return page.route(`**/${functionName}`, (route) => route.fulfill({ json: { result } }), { times: 1 });
+}
+
+export function failNextCall(page, functionName) {
+  return page.route(`**/${functionName}`, (route) => route.abort(), { times: 1 });
+}

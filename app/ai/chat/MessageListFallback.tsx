@@ -20,7 +20,12 @@ export function MessageListFallback({ hasLoadFailed, onRetry }: MessageListFallb
       {isOnline ? (
         <ErrorState message={t('ai.history.failed')} onRetry={onRetry} />
       ) : (
-        <EmptyState icon="chatbubbles-outline" tone="neutral" title={t('ai.history.failed')} />
+        <EmptyState
+          icon="chatbubbles-outline"
+          tone="neutral"
+          title={t('ai.history.failed')}
+          message={t('common.offline.message')}
+        />
       )}
     </ScrollView>
   );

@@ -10,8 +10,8 @@ import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { SCENARIO_IDS, type ScenarioId } from '@/domain/ai/scenarios';
 
-/** At the default text size. Larger text leaves room for one column. */
-const MIN_TILE_WIDTH = 136;
+/** At the default text size. Larger text or a narrow screen leaves room for one column. */
+const MIN_TILE_WIDTH = 156;
 
 type ScenarioGridProps = {
   /** Null is the user's own scenario. */

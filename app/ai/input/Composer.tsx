@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { AppTextInput, type AppTextInputProps } from '@/components/ui/AppTextInput';
 import { FieldFrame, useFieldStyles } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TYPE_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { MAX_MESSAGE_LENGTH } from '@/domain/ai/limits';
@@ -12,6 +13,7 @@ import { MAX_MESSAGE_LENGTH } from '@/domain/ai/limits';
 import type { AiInput } from './useAiInput';
 
 const MAX_INPUT_HEIGHT = 140;
+const INPUT_PADDING = { vertical: 11, horizontal: 14 };
 
 type ComposerProps = Pick<
   AppTextInputProps,
@@ -30,13 +32,14 @@ export function Composer({
   sendLabel,
   onMicrophonePress,
   onFocus,
+  placeholder,
   ...inputProps
 }: ComposerProps): ReactElement {
   const { t } = useI18n();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.regular);
-  const singleLineHeight = TYPE_SCALE.body.lineHeight * fontScale + 2 * SPACING.sm;
+  const singleLineHeight = TYPE_SCALE.body.lineHeight * fontScale + 2 * INPUT_PADDING.vertical;
   const length = [...input.draft.trim()].length;
   const error =
     length > MAX_MESSAGE_LENGTH ? t('ai.composer.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined;
@@ -52,23 +55,38 @@ export function Composer({
             !!error && fieldStyles.invalid,
           ]}
         >
-          <AppTextInput
-            {...inputProps}
-            testID="ai-input"
-            accessibilityLabel={label}
-            multiline
-            value={input.draft}
-            onChangeText={input.setDraft}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={() => setIsFocused(false)}
-            style={[styles.input, input.draft === '' && { height: singleLineHeight }]}
-          />
+          <View style={styles.inputArea}>
+            {/* A multiline input's own placeholder wraps, and takes the direction of the typed language. */}
+            {input.draft === '' && (
+              <View aria-hidden style={styles.placeholder}>
+                <AppText
+                  color="textMuted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+                >
+                  {placeholder}
+                </AppText>
+              </View>
+            )}
+            <AppTextInput
+              {...inputProps}
+              testID="ai-input"
+              accessibilityLabel={label}
+              multiline
+              value={input.draft}
+              onChangeText={input.setDraft}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={() => setIsFocused(false)}
+              style={[styles.input, input.draft === '' && { height: singleLineHeight }]}
+            />
+          </View>
           {onMicrophonePress && (
             <IconButton
               icon="mic-outline"
+              size={46}
               color="accent"
               accessibilityLabel={t('ai.recording.speak')}
               isDisabled={!input.canSend}
@@ -92,12 +110,20 @@ export function Composer({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  field: { flex: 1, alignItems: 'flex-end', padding: 3, borderRadius: CONTROL_HEIGHT / 2 },
+  field: { flex: 1, alignItems: 'flex-end', padding: 2, borderRadius: CONTROL_HEIGHT / 2 },
+  inputArea: { flex: 1, alignSelf: 'center', flexDirection: 'row' },
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingStart: INPUT_PADDING.horizontal,
+    pointerEvents: 'none',
+  },
   input: {
-    alignSelf: 'center',
+    minHeight: MIN_TOUCH_SIZE,
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingHorizontal: 14,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    paddingHorizontal: INPUT_PADDING.horizontal,
+    paddingTop: INPUT_PADDING.vertical,
+    paddingBottom: INPUT_PADDING.vertical,
   },
 });

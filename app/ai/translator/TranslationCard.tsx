@@ -9,10 +9,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import type { Translation } from '@/domain/ai/translation';
 import type { ReportTarget } from '@/domain/catalog/reports';
 import { useProfile } from '@/hooks/useProfile';
+
+/** From the edge of an icon button to its glyph. */
+const ICON_INSET = 10;
 
 type TranslationCardProps = {
   translation: Translation;
@@ -46,9 +50,22 @@ export function TranslationCard({
 
   return (
     <Card testID="translation" tone={isLatest ? 'accent' : undefined} style={styles.card}>
-      <AppText variant="small" color={isLatest ? 'accent' : 'textMuted'}>
-        {`${getLanguageName(srcLang)} – ${getLanguageName(dstLang)}`}
-      </AppText>
+      <View style={styles.header}>
+        <AppText
+          variant="small"
+          color={isLatest ? 'accent' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+          style={styles.languages}
+        >
+          {`${getLanguageName(srcLang)} – ${getLanguageName(dstLang)}`}
+        </AppText>
+        <ReportButton onPress={() => onReport({ kind: 'ai_reply', text: `${transcript}\n${translated}` })} />
+        <DeleteRecordButton
+          collectionName="translations"
+          recordId={id}
+          accessibilityLabel={t('ai.history.deleteNamed', { name: transcript })}
+        />
+      </View>
       <AppText testID="transcript" color={isLatest ? 'text' : 'textMuted'} lang={srcLang} selectable>
         {transcript}
       </AppText>
@@ -57,21 +74,13 @@ export function TranslationCard({
       </AppText>
       <View style={styles.actions}>
         <SpeakerButton text={translated} lang={dstLang} uri={audioUri} variant="plain" />
-        <View style={styles.saveCell}>
-          <Button
-            label={t('ai.saveAsCard')}
-            icon="bookmark-outline"
-            variant="ghost"
-            size="compact"
-            onPress={() => onSave(createSaveRequest(translation, nativeLang))}
-            style={styles.saveButton}
-          />
-        </View>
-        <ReportButton onPress={() => onReport({ kind: 'ai_reply', text: `${transcript}\n${translated}` })} />
-        <DeleteRecordButton
-          collectionName="translations"
-          recordId={id}
-          accessibilityLabel={t('ai.history.deleteNamed', { name: transcript })}
+        <Button
+          label={t('ai.saveAsCard')}
+          icon="bookmark-outline"
+          variant="ghost"
+          size="compact"
+          onPress={() => onSave(createSaveRequest(translation, nativeLang))}
+          style={styles.saveButton}
         />
       </View>
     </Card>
@@ -79,8 +88,14 @@ export function TranslationCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10 },
-  saveCell: { flex: 1, alignItems: 'flex-start' },
-  saveButton: { maxWidth: '100%' },
+  card: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -ICON_INSET,
+    marginBottom: -SPACING.xs,
+  },
+  languages: { flex: 1, paddingHorizontal: ICON_INSET },
+  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -ICON_INSET },
+  saveButton: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { getCatalogCardId, getPublisherCourseId } from '@/domain/catalog/catalogIds';
 import { type CardSource, type CourseSource, parseCourseSource } from '@/domain/catalog/courseSource';
 import { hasGap, MEDIA_KINDS } from '@/domain/catalog/media';
+import { isKidsCourse } from '@/domain/catalog/series';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { MediaUploader } from '@/functions/src/media/MediaUploader';
 import type { SpeechRequest } from '@/functions/src/speech/speechSynthesizer';
@@ -95,7 +96,7 @@ export async function importCourse(
       source: 'publisher',
       ownerId: null,
       authorName: '',
-      kids: manifest.series === 'kids' || manifest.cardKind === 'kids',
+      kids: isKidsCourse(manifest),
     },
     cards,
     mediaSizeBytes: sizeBytes,

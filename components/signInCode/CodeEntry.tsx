@@ -16,9 +16,10 @@ import {
   normalizeCode,
   RESEND_DELAY_MS,
 } from '@/domain/account/signInCode';
-import { useCountdown } from '@/hooks/useCountdown';
 import { useSignInAction } from '@/hooks/useSignInAction';
 import { requestCode } from '@/stores/account/codeFlows';
+
+import { useCountdown } from './useCountdown';
 
 interface CodeEntryProps {
   /** Where a code has just been sent. */
