@@ -90,7 +90,7 @@ export async function storePulledPages(
   const storedCourses = await storeCardsAndItems(services, checkpoint, pages, deletedCourseIds);
   const writtenMasks = await stats.writeStats(pages.flatMap((page) => page.documents.dailyReviewStats));
 
-  const { position, serverTime, profile, entitlements } = pages[pages.length - 1];
+  const { position, serverTime, profile } = pages[pages.length - 1];
   return {
     account: {
       deviceId: account.deviceId,
@@ -98,7 +98,7 @@ export async function storePulledPages(
       lastServerTime: serverTime,
       lastSyncedAt: position.revision === null ? account.lastSyncedAt : services.clock.getTime(),
       profile,
-      entitlements: entitlements ?? account.entitlements,
+      entitlements: pages.reduce((latest, page) => page.entitlements ?? latest, account.entitlements),
       courses,
       enrollments: upsertDocuments(
         account.enrollments,

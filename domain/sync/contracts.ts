@@ -70,12 +70,14 @@ const cursorSchema = z.object({
   documentId: idSchema,
 });
 
+const entitlementVersionSchema = z.object({ checksum: z.string(), readAt: timestampSchema });
+
 export const pullPositionSchema = z.object({
   cursors: z.partialRecord(pulledDocumentsSchema.keyof(), cursorSchema),
   /** The sync head's revision that the cursors have caught up with, or null while pages remain. */
   revision: z.int().nullable(),
   /** Identifies the entitlements that the device has. Absent while there are few enough to send each time. */
-  entitlementChecksum: z.string().optional(),
+  entitlementVersion: entitlementVersionSchema.optional(),
 });
 
 export const pullChangesContract = {
@@ -84,7 +86,7 @@ export const pullChangesContract = {
   responseSchema: z.object({
     serverTime: timestampSchema,
     profile: profileDocumentSchema.nullable(),
-    /** Null if they still match the request's `entitlementChecksum`. */
+    /** Null if they still match the request's `entitlementVersion`. */
     entitlements: z.array(entitlementSchema).nullable(),
     documents: pulledDocumentsSchema,
     position: pullPositionSchema,
@@ -95,6 +97,7 @@ export const pullChangesContract = {
 } satisfies CallableContract;
 
 export type Cursor = z.infer<typeof cursorSchema>;
+export type EntitlementVersion = z.infer<typeof entitlementVersionSchema>;
 export type PullPosition = z.infer<typeof pullPositionSchema>;
 export type PullRequest = Omit<RequestOf<typeof pullChangesContract>, 'userId'>;
 export type PullResponse = ResponseOf<typeof pullChangesContract>;

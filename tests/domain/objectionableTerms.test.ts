@@ -19,6 +19,7 @@ test.each([
   ['en', 'a class assignment about Essex'],
   ['en', 'Dogs bite'],
   ['sv', 'slut'],
+  ['sv', 'att sätta på radion'],
   ['tr', 'I am ile başlayan cümleler'],
   ['fr', 'En espagnol, con veut dire avec'],
   ['pl', 'jajko'],

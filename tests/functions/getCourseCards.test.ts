@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { withdrawCourse } from '@/functions/src/catalog/withdrawCourse';
+import { countServerOperations } from '@/scripts/bench/countServerOperations';
 import { callCatalogFunction, fetchCards, importTestCourse } from '@/tests/support/catalog';
 import { server } from '@/tests/support/server';
 
@@ -51,6 +52,15 @@ test.each([
   ['the purchase of another course', { kind: 'purchase', courseId: 'another-course' }],
 ])('a premium course is refused with %s', async (_description, entitlement) => {
   await expect(fetchPremiumCards(entitlement)).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+test("the purchases of other courses add nothing to a page's reads", async () => {
+  const userId = randomUUID();
+  for (const courseId of ['first-course', 'second-course', premiumCourse.id]) {
+    await server.firestore.collection(`users/${userId}/entitlements`).add({ kind: 'purchase', courseId, startsAt: 0, state: 'active' });
+  }
+
+  expect(await countServerOperations(() => fetchCards(premiumCourse.id, { userId }))).toMatchObject({ readCount: 5 });
 });
 
 test('a signed-out caller is refused', async () => {

@@ -5,7 +5,6 @@ import type { VerificationResult } from '@/domain/billing/purchaseContracts';
 import { isAccountDeleted } from '@/functions/src/common/accountMarkers';
 import type { ServerDependencies } from '@/functions/src/common/serverDependencies';
 import { getEntitlementCollection } from '@/functions/src/entitlements/entitlementDocuments';
-import { advanceSyncHead } from '@/functions/src/sync/advanceSyncHead';
 
 import { getBillingAccountCollection, getPurchaseDocument } from './billingDocuments';
 import { createPurchaseEntitlement } from './createPurchaseEntitlement';
@@ -95,7 +94,6 @@ export async function applyPurchase(
     const identity = { id: snapshot.id, userId, courseId: product.courseId, platform };
     const entitlement = createPurchaseEntitlement(identity, purchase, getTime());
     transaction.set(entitlementDocument, entitlement);
-    advanceSyncHead(firestore, transaction, userId);
     transaction.set(snapshot.ref, { isReplaced: false, platform, productId, purchaseKey, userId, fetchedAt });
     return { status: 'verified', entitlement };
   });

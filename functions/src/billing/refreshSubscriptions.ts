@@ -3,7 +3,6 @@ import {
   getEntitlementCollection,
   readApplicableEntitlements,
 } from '@/functions/src/entitlements/entitlementDocuments';
-import { advanceSyncHead } from '@/functions/src/sync/advanceSyncHead';
 
 import { getPurchaseCollection } from './billingDocuments';
 import type { BillingDependencies } from './storeGateway';
@@ -20,13 +19,7 @@ export async function refreshSubscriptions(dependencies: BillingDependencies, us
     const { status } = await refreshPurchase(dependencies, record.platform, record);
     // Google Play no longer knows a token 60 days after its subscription expired.
     if (status === 'invalid') {
-      const batch = firestore.batch();
-      batch.update(getEntitlementCollection(firestore, userId).doc(id), {
-        state: 'expired',
-        hasBillingIssue: false,
-      });
-      advanceSyncHead(firestore, batch, userId);
-      await batch.commit();
+      await getEntitlementCollection(firestore, userId).doc(id).update({ state: 'expired', hasBillingIssue: false });
     }
   }
 }

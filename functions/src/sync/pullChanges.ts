@@ -48,10 +48,10 @@ export function createPullChanges(dependencies: ServerDependencies): Callable {
         firestore.doc(getSyncHeadPath(userId)),
       );
       const revision: number = head.get('revision') ?? 0;
-      const hasChanges = revision !== position.revision;
-      const [pages, { entitlements, checksum }] = await Promise.all([
-        hasChanges ? readChangePages(user.ref, position) : [],
-        pullEntitlements(firestore, userId, hasChanges ? undefined : position.entitlementChecksum),
+      const isIdle = revision === position.revision;
+      const [pages, { entitlements, entitlementVersion }] = await Promise.all([
+        isIdle ? [] : readChangePages(user.ref, position),
+        pullEntitlements(dependencies, userId, { deviceVersion: position.entitlementVersion, isIdle }),
       ]);
       const hasNextPage = pages.some((page) => page.hasNextPage);
       const userData = user.data();
@@ -64,7 +64,7 @@ export function createPullChanges(dependencies: ServerDependencies): Callable {
         position: {
           cursors: advanceCursors(position, pages),
           revision: hasNextPage ? null : revision,
-          entitlementChecksum: checksum,
+          entitlementVersion,
         },
         totalCount: hasNextPage && includeTotalCount ? await countChanges(user.ref, position) : null,
       };
