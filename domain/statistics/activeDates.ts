@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '@/domain/localDate';
 import { getStreakLength } from '@/domain/streak';
 
-export interface StreakSummary {
+interface StreakSummary {
   readonly currentLength: number;
   readonly longestLength: number;
 }

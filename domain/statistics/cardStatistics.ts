@@ -2,7 +2,7 @@ import type { CardReference } from '@/domain/card';
 import { getReviewState, type ReviewItem } from '@/domain/reviewItem';
 import type { Schedule } from '@/domain/scheduler';
 
-export const MATURE_INTERVAL_DAYS = 21;
+const MATURE_INTERVAL_DAYS = 21;
 export const FORECAST_DAY_COUNT = 30;
 export const MATURITIES = ['mature', 'young', 'learning', 'suspended', 'new'] as const;
 
@@ -16,7 +16,7 @@ export interface Forecast {
   readonly dueCounts: readonly number[];
 }
 
-export interface LapsedCard extends CardReference {
+interface LapsedCard extends CardReference {
   readonly schedule: Schedule;
 }
 

@@ -7,7 +7,10 @@ import { fieldOverrides, indexes } from '@/firestore.indexes.json';
 /** Collection and field of every query on one field. catalogIndexes.test.ts covers the catalog's pages. */
 const SINGLE_FIELD_QUERIES = [
   ...PULLED_COLLECTIONS.map((collection) => [collection, 'committedAt']),
-  ...['kind', 'courseId', 'state', 'hasBillingIssue', 'startsAt', 'endsAt'].map((field) => ['entitlements', field]),
+  ...['kind', 'courseId', 'state', 'hasBillingIssue', 'startsAt', 'endsAt'].map((field) => [
+    'entitlements',
+    field,
+  ]),
   ...['id', 'published', 'ownerId', 'productId', 'source'].map((field) => ['courses', field]),
   ...['createdAt', 'reporterId', 'target.courseId'].map((field) => ['contentReports', field]),
   ...['passkeyChallenges', 'passkeys', 'purchases'].map((collection) => [collection, 'userId']),

@@ -32,50 +32,50 @@ describe('two devices that have synced their changes', () => {
   let account, first, second, cards;
 
   beforeAll(async () => {
-  account = await openFirstDevice();
-  first = account.database;
-  ({ cards } = await addCourse(first, 3));
-  await syncOrThrow(first);
-  second = await openSecondDatabase(account);
+    account = await openFirstDevice();
+    first = account.database;
+    ({ cards } = await addCourse(first, 3));
+    await syncOrThrow(first);
+    second = await openSecondDatabase(account);
 
-  await gradeCard(first, cards[0], 5);
-  await first.undoReview(await gradeCard(first, cards[2], 0));
-  await first.updateProfile({ dailyGoal: 25 });
-  await first.enrollInCourse(CATALOG_COURSE);
-  await second.updateCard(cards[0], { back: 'saucepan' });
-  await gradeCard(second, cards[1], 4);
-  await second.updateProfile({ level: 'B2' });
-  for (const database of [second, first, second]) await syncOrThrow(database);
-});
+    await gradeCard(first, cards[0], 5);
+    await first.undoReview(await gradeCard(first, cards[2], 0));
+    await first.updateProfile({ dailyGoal: 25 });
+    await first.enrollInCourse(CATALOG_COURSE);
+    await second.updateCard(cards[0], { back: 'saucepan' });
+    await gradeCard(second, cards[1], 4);
+    await second.updateProfile({ level: 'B2' });
+    for (const database of [second, first, second]) await syncOrThrow(database);
+  });
 
-test('have the same data', async () => {
-  expect(await readUserData(second)).toEqual(await readUserData(first));
-});
+  test('have the same data', async () => {
+    expect(await readUserData(second)).toEqual(await readUserData(first));
+  });
 
-test("have each other's reviews and edits", async () => {
-  expect(await second.listCards(cards[0].courseId)).toMatchObject([
-    { card: { back: 'saucepan' }, reviewItem: { schedule: { lastGrade: 5 } } },
-    { reviewItem: { schedule: { lastGrade: 4 } } },
-    { reviewItem: { schedule: null } },
-  ]);
-});
+  test("have each other's reviews and edits", async () => {
+    expect(await second.listCards(cards[0].courseId)).toMatchObject([
+      { card: { back: 'saucepan' }, reviewItem: { schedule: { lastGrade: 5 } } },
+      { reviewItem: { schedule: { lastGrade: 4 } } },
+      { reviewItem: { schedule: null } },
+    ]);
+  });
 
-test('have merged the profile by field', () => {
-  expect(first.getSnapshot().profile).toMatchObject({ dailyGoal: 25, level: 'B2' });
-});
+  test('have merged the profile by field', () => {
+    expect(first.getSnapshot().profile).toMatchObject({ dailyGoal: 25, level: 'B2' });
+  });
 
-test('share an enrollment', () => {
-  expect(second.getSnapshot().courses).toHaveLength(2);
-});
+  test('share an enrollment', () => {
+    expect(second.getSnapshot().courses).toHaveLength(2);
+  });
 
-test('add up daily totals that are stored separately', async () => {
-  expect((await readUserData(first)).dailyStats).toMatchObject([{ reviewCount: 2 }]);
-  expect(await readCollection(`users/${account.userId}/dailyReviewStats`)).toHaveLength(2);
-});
+  test('add up daily totals that are stored separately', async () => {
+    expect((await readUserData(first)).dailyStats).toMatchObject([{ reviewCount: 2 }]);
+    expect(await readCollection(`users/${account.userId}/dailyReviewStats`)).toHaveLength(2);
+  });
 
-test('have nothing queued or rejected', () => {
-  expect(first.getSnapshot().syncStatus).toMatchObject({ queuedCount: 0, rejectedCount: 0 });
-});
+  test('have nothing queued or rejected', () => {
+    expect(first.getSnapshot().syncStatus).toMatchObject({ queuedCount: 0, rejectedCount: 0 });
+  });
 });
 
 test('a delayed profile write does not overwrite a later one', async () => {

@@ -57,10 +57,14 @@ test.each([
 test("the purchases of other courses add nothing to a page's reads", async () => {
   const userId = randomUUID();
   for (const courseId of ['first-course', 'second-course', premiumCourse.id]) {
-    await server.firestore.collection(`users/${userId}/entitlements`).add({ kind: 'purchase', courseId, startsAt: 0, state: 'active' });
+    await server.firestore
+      .collection(`users/${userId}/entitlements`)
+      .add({ kind: 'purchase', courseId, startsAt: 0, state: 'active' });
   }
 
-  expect(await countServerOperations(() => fetchCards(premiumCourse.id, { userId }))).toMatchObject({ readCount: 5 });
+  expect(await countServerOperations(() => fetchCards(premiumCourse.id, { userId }))).toMatchObject({
+    readCount: 5,
+  });
 });
 
 test('a signed-out caller is refused', async () => {

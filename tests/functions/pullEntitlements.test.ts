@@ -58,7 +58,7 @@ test.each([
   expect((await pullPage(position)).entitlements).toEqual(await readEntitlements(server.firestore, userId));
 });
 
-test("a change that the checksum does not cover arrives with a review a day later", async () => {
+test('a change that the checksum does not cover arrives with a review a day later', async () => {
   const position = await writePurchases(7);
   await getEntitlement(0).update({ courseId: 'course-2' });
   serverTime += DAY_MS;

@@ -19,7 +19,9 @@ export async function refreshSubscriptions(dependencies: BillingDependencies, us
     const { status } = await refreshPurchase(dependencies, record.platform, record);
     // Google Play no longer knows a token 60 days after its subscription expired.
     if (status === 'invalid') {
-      await getEntitlementCollection(firestore, userId).doc(id).update({ state: 'expired', hasBillingIssue: false });
+      await getEntitlementCollection(firestore, userId)
+        .doc(id)
+        .update({ state: 'expired', hasBillingIssue: false });
     }
   }
 }

@@ -27,8 +27,12 @@ interface PulledEntitlements {
 
 function computeChecksum(entitlements: readonly Entitlement[]): string {
   return [
-    ...SUMMED_FIELDS.map((field) => entitlements.reduce((sum, entitlement) => sum + (entitlement[field] ?? 0), 0)),
-    ...COUNTED_VALUES.map(([field, value]) => entitlements.filter((entitlement) => entitlement[field] === value).length),
+    ...SUMMED_FIELDS.map((field) =>
+      entitlements.reduce((sum, entitlement) => sum + (entitlement[field] ?? 0), 0),
+    ),
+    ...COUNTED_VALUES.map(
+      ([field, value]) => entitlements.filter((entitlement) => entitlement[field] === value).length,
+    ),
   ].join();
 }
 
