@@ -1,3 +1,4 @@
+import { getCalendars, getLocales } from 'expo-localization';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { getTextDirection, type TextDirection, type UiLanguage } from '@/domain/languages';
@@ -21,7 +22,17 @@ export function I18nProvider({ locale, children }: I18nProviderProps): ReactElem
   const value = useMemo((): I18nValue => {
     const t = createTranslate(locale);
     const direction = getTextDirection(locale);
-    return { t, locale, direction, isRtl: direction === 'rtl', ...createFormatters(locale, t) };
+    const deviceFormats = {
+      languageTags: getLocales().map(({ languageTag }) => languageTag),
+      uses24HourClock: getCalendars()[0].uses24hourClock,
+    };
+    return {
+      t,
+      locale,
+      direction,
+      isRtl: direction === 'rtl',
+      ...createFormatters(locale, t, deviceFormats),
+    };
   }, [locale]);
 
   return <I18nContext value={value}>{children}</I18nContext>;

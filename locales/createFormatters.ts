@@ -33,11 +33,31 @@ export type Formatters = {
   getLanguageName: (languageTag: string) => string;
 };
 
+export type DeviceFormats = {
+  readonly languageTags: readonly string[];
+  /** Null if unknown. */
+  readonly uses24HourClock: boolean | null;
+};
+
+/** Returns the device's regional variant of `locale`, such as en-GB, if it has one. */
+function selectDateLocale(locale: UiLanguage, { languageTags }: DeviceFormats): string {
+  // Some Arabic regions select the Islamic calendar, and digits that differ from those of other numbers.
+  if (locale === 'ar') return locale;
+  return languageTags.find((languageTag) => getPrimaryLanguage(languageTag) === locale) ?? locale;
+}
+
+function selectHourCycle({ uses24HourClock }: DeviceFormats): Intl.DateTimeFormatOptions['hourCycle'] {
+  if (uses24HourClock === null) return undefined;
+  return uses24HourClock ? 'h23' : 'h12';
+}
+
 function roundToTenths(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-export function createFormatters(locale: UiLanguage, t: Translate): Formatters {
+export function createFormatters(locale: UiLanguage, t: Translate, deviceFormats: DeviceFormats): Formatters {
+  const dateLocale = selectDateLocale(locale, deviceFormats);
+  const hourCycle = selectHourCycle(deviceFormats);
   const numberFormat = new Intl.NumberFormat(locale);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   // Constructing a DateTimeFormat costs far more than using one.
@@ -45,7 +65,7 @@ export function createFormatters(locale: UiLanguage, t: Translate): Formatters {
 
   function formatTimestamp(timestamp: number, options: Intl.DateTimeFormatOptions): string {
     const cacheKey = JSON.stringify(options);
-    const dateFormat = dateFormatCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+    const dateFormat = dateFormatCache.get(cacheKey) ?? new Intl.DateTimeFormat(dateLocale, options);
     dateFormatCache.set(cacheKey, dateFormat);
     return dateFormat.format(timestamp);
   }
@@ -55,7 +75,7 @@ export function createFormatters(locale: UiLanguage, t: Translate): Formatters {
   }
 
   function formatTime(timestamp: number, timeZone?: string): string {
-    return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit', timeZone });
+    return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone });
   }
 
   return {

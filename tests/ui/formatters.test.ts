@@ -2,7 +2,8 @@ import { createFormatters } from '@/locales/createFormatters';
 import { createTranslate } from '@/locales/createTranslate';
 
 const t = createTranslate('en');
-const formatters = createFormatters('en', t);
+const UNKNOWN_DEVICE_FORMATS = { languageTags: [], uses24HourClock: null };
+const formatters = createFormatters('en', t, UNKNOWN_DEVICE_FORMATS);
 
 test.each([
   [0, '0 cards'],
@@ -55,5 +56,21 @@ test.each([
   ['pl', 'de', 'Niemiecki'],
   ['en', 'tlh', 'tlh'],
 ])('locale %s names language %s "%s"', (locale, languageTag, expected) => {
-  expect(createFormatters(locale, t).getLanguageName(languageTag)).toBe(expected);
+  expect(createFormatters(locale, t, UNKNOWN_DEVICE_FORMATS).getLanguageName(languageTag)).toBe(expected);
+});
+
+test.each([
+  [['en-GB'], '10 Jan 2027'],
+  [['de-DE', 'en-US'], 'Jan 10, 2027'],
+  [['de-DE'], 'Jan 10, 2027'],
+])('an English date on a device with %j is "%s"', (languageTags, expected) => {
+  const { formatDate } = createFormatters('en', t, { ...UNKNOWN_DEVICE_FORMATS, languageTags });
+
+  expect(formatDate('2027-01-10')).toBe(expected);
+});
+
+test("a time follows the device's 24-hour setting", () => {
+  const { formatTimeOfDay } = createFormatters('en', t, { languageTags: ['en-US'], uses24HourClock: true });
+
+  expect(formatTimeOfDay(0, 5)).toBe('00:05');
 });
