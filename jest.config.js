@@ -1,3 +1,6 @@
+// No test device uses this zone, so code that reads the machine's zone behaves the same on every machine.
+process.env.TZ = 'America/St_Johns';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/.artifacts', '<rootDir>/.dev-data'];
 
@@ -23,7 +26,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'backend',
-      setupFiles: ['./tests/support/backendSetup.js'],
+      setupFiles: ['./tests/support/jest/backendSetup.js'],
       testMatch: ['<rootDir>/tests/{functions,rules}/**/*.test.ts'],
     },
     ...['ios', 'android'].map((platform) => ({
@@ -32,9 +35,9 @@ module.exports = {
       moduleNameMapper,
       modulePathIgnorePatterns,
       testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
-      testEnvironment: './tests/support/nativeEnvironment.js',
-      resolver: './tests/support/nativeResolver.js',
-      setupFilesAfterEnv: ['./tests/support/nativeSetup.ts'],
+      testEnvironment: './tests/support/jest/nativeEnvironment.js',
+      resolver: './tests/support/jest/nativeResolver.js',
+      setupFilesAfterEnv: ['./tests/support/jest/nativeSetup.ts'],
     })),
   ],
 };

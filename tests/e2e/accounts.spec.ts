@@ -8,6 +8,7 @@ import {
   openSignInMethod,
   submitDestination,
 } from '@/tests/support/browser/accounts';
+import { clickButton } from '@/tests/support/browser/clickButton';
 import { openApp, openSignedInApp } from '@/tests/support/browser/openApp';
 import { createTestEmail } from '@/tests/support/testDevice';
 
@@ -30,15 +31,14 @@ for (const [channel, createAddress] of Object.entries({
 test('a passkey signs in once per assertion, and the account is then deleted without a trace', async ({
   page,
 }) => {
-  const clickButton = (name) => page.getByRole('button', { name }).click();
   await addVirtualAuthenticator(page);
   const { email, userId } = await openSignedInApp(page);
 
   await test.step('add a passkey', async () => {
-    await clickButton('Profile');
-    await clickButton('Passkeys');
-    await clickButton('Add a passkey');
-    await clickButton('Email me a code');
+    await clickButton(page, 'Profile');
+    await clickButton(page, /^Passkeys/);
+    await clickButton(page, 'Add a passkey');
+    await clickButton(page, 'Email me a code');
     await enterLatestCode(page, email);
     await expect(page.getByText('Not used yet')).toBeVisible();
   });
@@ -57,10 +57,10 @@ test('a passkey signs in once per assertion, and the account is then deleted wit
   });
 
   await test.step('delete the account', async () => {
-    await clickButton('Profile');
-    await clickButton('Delete account');
+    await clickButton(page, 'Profile');
+    await clickButton(page, /^Delete account/);
     await page.getByTestId('deletion-confirmation-input').fill('DELETE');
-    await clickButton('Delete my account');
+    await clickButton(page, 'Delete my account');
 
     await expect(page.getByText('Your account has been deleted.')).toBeVisible();
     await expect.poll(() => findDocumentPaths([userId, email])).toEqual([`deletedUsers/${userId}`]);

@@ -2,35 +2,40 @@ import { expect, test } from '@playwright/test';
 
 import { CONSENTED_PROFILE, countAiRequests, createKitchen } from '@/tests/support/ai/aiAccount';
 import { holdMicrophone, longPressWord, sendChatMessage } from '@/tests/support/browser/ai';
+import { clickButton } from '@/tests/support/browser/clickButton';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 
 const WEBM_SIGNATURE = '1a45dfa3';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-test('a turn reads top to bottom, and a long-pressed phrase becomes the fourth card of Kitchen', async ({
-  page,
-}) => {
-  const { userId } = await openSignedInApp(page, { profile: CONSENTED_PROFILE, prepare: createKitchen });
+async function completeTurn(page) {
+  const user = await openSignedInApp(page, { profile: CONSENTED_PROFILE, prepare: createKitchen });
   await page.getByRole('tab', { name: 'AI' }).click();
-  await pressButton(page, 'Start a conversation');
+  await clickButton(page, 'Start a conversation');
   await page.getByTestId('start-conversation').click();
   await sendChatMessage(page, 'Yo quiere un café');
+  return user;
+}
+
+test('a turn reads top to bottom', async ({ page }) => {
+  await completeTurn(page);
+
   const [messageBox, correctionBox, replyBox] = await Promise.all(
     ['user-message', 'correction', 'ai-reply'].map((testId) => page.getByTestId(testId).boundingBox()),
   );
   expect(correctionBox.y).toBeGreaterThan(messageBox.y);
   expect(replyBox.y).toBeGreaterThan(correctionBox.y);
+});
+
+test('a long-pressed phrase becomes the fourth card of Kitchen', async ({ page }) => {
+  const { userId } = await completeTurn(page);
 
   await longPressWord(page, 'quieres');
-  await pressButton(page, 'tomar');
-  await pressButton(page, 'Add to flashcards');
+  await clickButton(page, 'tomar');
+  await clickButton(page, 'Add to flashcards');
   await page.getByRole('dialog').getByRole('button', { name: 'Kitchen' }).click();
   await expect(page.getByTestId('card-back-input')).toHaveValue('you want to drink');
   await page.getByTestId('save-card').click();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'My courses' }).click();
 
   await page.getByTestId('own-course').getByText('Kitchen').click();

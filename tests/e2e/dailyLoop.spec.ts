@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { clickButton } from '@/tests/support/browser/clickButton';
 import { openApp, reloadOffline } from '@/tests/support/browser/openApp';
 import { gradeCards } from '@/tests/support/browser/study';
 import { readCollection, server } from '@/tests/support/server';
@@ -12,7 +13,6 @@ test('a new user imports a list, studies it offline, and the logs reach the serv
   context,
 }) => {
   const email = createTestEmail();
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
   async function readServerGrades() {
     const { uid } = await server.auth.getUserByEmail(email);
     const logs = await readCollection(`users/${uid}/reviewLogs`);
@@ -21,28 +21,28 @@ test('a new user imports a list, studies it offline, and the logs reach the serv
 
   await test.step('register and onboard', async () => {
     await openApp(page);
-    await clickButton('Create account');
+    await clickButton(page, 'Create account');
     await page.getByTestId('email-input').fill(email);
     await page.getByTestId('password-input').fill(TEST_PASSWORD);
     await page.getByTestId('password-input').press('Enter');
-    await clickButton('Continue');
+    await clickButton(page, 'Continue');
     await page.getByRole('textbox').fill('Spanish');
     await page.getByRole('radio', { name: /Spanish/ }).click();
-    await clickButton('Continue');
-    await clickButton('Continue');
-    await clickButton('Start learning');
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Start learning');
   });
 
   await test.step('import pasted text', async () => {
     await page.getByRole('button', { name: 'Import your cards' }).click();
     await page.getByRole('textbox', { name: 'Or paste a list' }).fill(WORD_LIST);
-    await clickButton('Continue');
-    await clickButton('Import 5 cards');
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Import 5 cards');
   });
 
   await test.step('study offline', async () => {
     await context.setOffline(true);
-    await clickButton('Study now');
+    await clickButton(page, 'Study now');
     await expect(page.getByTestId('card-prompt')).toHaveText('la cuchara');
     await gradeCards(page, [5, 2, 4]);
   });
@@ -50,7 +50,7 @@ test('a new user imports a list, studies it offline, and the logs reach the serv
   await test.step('reload and finish, still offline', async () => {
     await reloadOffline(page);
     await expect(page.getByLabel('New cards: 2')).toBeVisible();
-    await clickButton('Review now');
+    await clickButton(page, 'Review now');
     await expect(page.getByTestId('card-prompt')).toHaveText('la olla');
     await gradeCards(page, [1, 3, 4]);
     await expect(page.getByTestId('study-summary')).toContainText('2 cards studied');

@@ -1,1 +1,6 @@
-export { basePlaywrightConfig as default } from '../support/browser/playwrightConfig';
+import { defineConfig } from '@playwright/test';
+
+import { basePlaywrightConfig } from '../support/browser/playwrightConfig';
+import { getMiddayTimeZone } from '../support/getMiddayTimeZone';
+
+export default defineConfig(basePlaywrightConfig, { use: { timezoneId: getMiddayTimeZone() } });

@@ -1,19 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteAccountContract } from '@/domain/account/deletion';
 import { BackendError } from '@/services/backend';
 import { backdateSignIn } from '@/tests/support/accounts/emulatorAdmin';
 import { createTestPhoneNumber, getOtherCode, readLatestCode } from '@/tests/support/accounts/inbox';
+import { enterText, pressButton } from '@/tests/support/app/controls';
 import {
   advanceTime,
-  enterText,
   launchApp,
   launchSignedInApp,
-  pressButton,
   restartApp,
+  runFirstSync,
   setAppState,
   setOnline,
-} from '@/tests/support/launchApp';
+} from '@/tests/support/app/launchApp';
+import { waitForRequests } from '@/tests/support/app/requests';
+import { readServerDocuments } from '@/tests/support/app/serverData';
 import { server } from '@/tests/support/server';
 import { addCourse } from '@/tests/support/syncFixtures';
 import {
@@ -35,7 +37,7 @@ async function requestEmailCode(email) {
 
 async function enterLatestCode(address, transformCode = (code) => code) {
   await screen.findByLabelText(CODE_LABEL);
-  await enterText(CODE_LABEL, transformCode(await readLatestCode(address)));
+  await enterText(CODE_LABEL, transformCode(await act(() => readLatestCode(address))));
 }
 
 async function openFromProfile(title) {
@@ -54,8 +56,7 @@ describe('sign-in by code', () => {
     await enterLatestCode(email);
     await screen.findByText('Your email is confirmed');
     await pressButton('OK');
-    await screen.findByText('Getting your account ready');
-    await advanceTime(device, 0);
+    await runFirstSync(device);
 
     expect(await screen.findByTestId('home-screen')).toBeOnTheScreen();
   });
@@ -122,7 +123,7 @@ describe('passkeys', () => {
   test('one is added after the e-mail address is confirmed, and then removed', async () => {
     const { email, userId } = await launchSignedInApp();
     const countPasskeys = async () =>
-      (await server.firestore.collection('passkeys').where('userId', '==', userId).get()).size;
+      (await readServerDocuments('passkeys')).filter((passkey) => passkey.userId === userId).length;
     await openFromProfile('Passkeys');
     await pressButton('Add a passkey');
     await pressButton('Email me a code');
@@ -157,7 +158,7 @@ describe('deleting the account', () => {
 
   test('needs the typed word and the right password, and then empties the device', async () => {
     const user = await launchWithCourse();
-    await backdateSignIn(user.userId);
+    await act(() => backdateSignIn(user.userId));
     await openFromProfile('Delete account');
     expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
     await submitDeletion();
@@ -173,7 +174,7 @@ describe('deleting the account', () => {
     await screen.findByText(DELETION_NOTICE);
     await expectEmptyDevice(user);
     expect(user.device.notifications.pendingReminders).toEqual([]);
-    await expect(server.auth.getUser(user.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    expect(await act(() => server.auth.getUsers([{ uid: user.userId }]))).toMatchObject({ users: [] });
   });
 
   test('shows a failure, and keeps the data', async () => {
@@ -192,8 +193,9 @@ describe('deleting the account', () => {
   test('on another device signs this one out at its next sync, and empties it', async () => {
     const user = await launchWithCourse();
     const otherDevice = createTestDevice();
-    await otherDevice.auth.signInWithPassword(user.email, TEST_PASSWORD);
-    await otherDevice.backend.callFunction(deleteAccountContract, {});
+    await waitForRequests();
+    await act(() => otherDevice.auth.signInWithPassword(user.email, TEST_PASSWORD));
+    await act(() => otherDevice.backend.callFunction(deleteAccountContract, {}));
 
     await setAppState('active');
 

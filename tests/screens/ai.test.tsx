@@ -1,20 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { BackendError } from '@/services/backend';
 import { CONSENTED_PROFILE, countAiRequests, createKitchen, setAiUsage } from '@/tests/support/ai/aiAccount';
+import { dispatchEvent, enterText, openTab, pressButton, pressControl } from '@/tests/support/app/controls';
 import {
   advanceTime,
-  enterText,
   launchSignedInApp,
-  openTab,
-  pressButton,
   restartApp,
   setAppState,
   setOnline,
-} from '@/tests/support/launchApp';
-import { pressRole } from '@/tests/support/library';
-import { readCollection } from '@/tests/support/server';
-import { showAnswer, waitForPrompt } from '@/tests/support/study';
+} from '@/tests/support/app/launchApp';
+import { readServerDocuments } from '@/tests/support/app/serverData';
+import { showAnswer, waitForPrompt } from '@/tests/support/app/study';
 
 const FIRST_REPLY = '¡Buenos días! Este texto sigue un guion. ¿Qué quieres tomar?';
 
@@ -29,7 +26,7 @@ async function openHub(options = {}) {
 async function openConversation(options = {}) {
   const user = await openHub(options);
   await pressButton('Start a conversation');
-  await pressRole('radio', /At a café/);
+  await pressControl('radio', /At a café/);
   await pressButton('Start');
   return user;
 }
@@ -39,18 +36,14 @@ async function sendMessage(text) {
   await pressButton('Send');
 }
 
-function fireEventOn(element, eventName) {
-  return act(async () => void fireEvent(element, eventName));
-}
-
 async function holdMicrophone(device, durationMs) {
-  await fireEventOn(screen.getByTestId('hold-to-record'), 'pressIn');
+  await dispatchEvent(screen.getByTestId('hold-to-record'), 'pressIn');
   await screen.findByTestId('recording-timer');
   await advanceTime(device, durationMs);
-  await fireEventOn(screen.getByTestId('hold-to-record'), 'pressOut');
+  await dispatchEvent(screen.getByTestId('hold-to-record'), 'pressOut');
 }
 
-test('acceptance 6: offline, Conversation shows the banner and Send is disabled', async () => {
+test('acceptance check 6: offline, Conversation shows the banner and Send is disabled', async () => {
   const { device } = await openHub();
   await setOnline(device, false);
 
@@ -64,11 +57,11 @@ test('acceptance 6: offline, Conversation shows the banner and Send is disabled'
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
 
-test('acceptance 7: a long-pressed phrase becomes the fourth card of Kitchen without a request', async () => {
+test('acceptance check 7: a long-pressed phrase becomes the fourth card of Kitchen without a request', async () => {
   const { callFunction } = await openConversation({ prepare: createKitchen });
   await sendMessage('Hola');
 
-  await fireEventOn(await screen.findByText('quieres'), 'longPress');
+  await dispatchEvent(await screen.findByText('quieres'), 'longPress');
   await pressButton('tomar');
   await pressButton('Add to flashcards');
   await pressButton(/^Kitchen/);
@@ -84,7 +77,7 @@ test('acceptance 7: a long-pressed phrase becomes the fourth card of Kitchen wit
   expect(callFunction).toHaveBeenCalledTimes(1);
 });
 
-test('acceptance 8: the 11th request of a free user opens the Paywall and is not made', async () => {
+test('acceptance check 8: the 11th request of a free user opens the Paywall and is not made', async () => {
   const { callFunction } = await openConversation({
     prepare: ({ userId }) => setAiUsage(userId, 'free', 10),
   });
@@ -100,13 +93,13 @@ test('acceptance 8: the 11th request of a free user opens the Paywall and is not
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Hola');
 });
 
-test('acceptance 11: a denied microphone shows the text input and a Settings link', async () => {
+test('acceptance check 11: a denied microphone shows the text input and a Settings link', async () => {
   const { device } = await openHub();
   device.recorder.promptAnswer = 'denied';
   await pressButton(/^Translator/);
   expect(device.recorder.permission).toBe('undetermined');
 
-  await fireEventOn(screen.getByTestId('hold-to-record'), 'pressIn');
+  await dispatchEvent(screen.getByTestId('hold-to-record'), 'pressIn');
   await enterText('Text to translate', 'Good morning');
   await pressButton('Translate');
   expect(await screen.findByText('¡Buenos días!')).toBeOnTheScreen();
@@ -118,17 +111,23 @@ test('acceptance 11: a denied microphone shows the text input and a Settings lin
   expect(await screen.findByTestId('hold-to-record')).toBeOnTheScreen();
 });
 
-test('nothing is sent before consent, and a subscriber at the limit is told when it resets', async () => {
-  const { callFunction } = await openConversation({
-    profile: {},
-    prepare: ({ userId }) => setAiUsage(userId, 'premium', 299),
-  });
+test('nothing is sent before consent', async () => {
+  const { callFunction } = await openConversation({ profile: {} });
 
   await sendMessage('Hola');
   await pressButton('Not now');
   expect(callFunction).not.toHaveBeenCalled();
+
   await pressButton('Send');
   await pressButton('Agree and continue');
+  expect(await screen.findByLabelText(FIRST_REPLY)).toBeOnTheScreen();
+});
+
+test('a subscriber at the fair-use limit is told when it resets', async () => {
+  const { callFunction } = await openConversation({
+    prepare: ({ userId }) => setAiUsage(userId, 'premium', 299),
+  });
+  await sendMessage('Hola');
   await screen.findByLabelText(FIRST_REPLY);
 
   await sendMessage('Un té');
@@ -136,29 +135,60 @@ test('nothing is sent before consent, and a subscriber at the limit is told when
   expect(callFunction).toHaveBeenCalledTimes(1);
 });
 
-test('a due word is ticked and a correction is saved in one tap; the thread resumes and can be deleted', async () => {
-  const { device, userId } = await openConversation({ prepare: createKitchen });
-  await screen.findByRole('button', { name: 'el café' });
-  await sendMessage('yo quiere un café');
-  await pressButton('Save as card');
-  await screen.findByText(/Corrections \(Spanish\)/);
+describe('after a turn of a conversation', () => {
+  async function completeTurn() {
+    const user = await openConversation({ prepare: createKitchen });
+    await screen.findByLabelText('el café');
+    await sendMessage('yo quiere un café');
+    await screen.findByLabelText(FIRST_REPLY);
+    return user;
+  }
 
-  await restartApp(device);
-  await openTab('AI');
-  await pressButton(/^At a café/);
-  await screen.findByRole('button', { name: 'Saved' });
-  expect(screen.getAllByTestId('practice-word').map(({ props }) => props.accessibilityLabel)).toEqual([
-    'el café, used',
-    'la leche',
-    'la cuchara',
-  ]);
-  await pressButton('Show translation');
-  expect(screen.getByText(/What do you want to drink\?/)).toBeOnTheScreen();
+  test('its correction is saved in one tap', async () => {
+    await completeTurn();
+    await pressButton('Save as card');
 
-  await pressButton('Delete chat');
-  await pressButton('Delete');
-  await screen.findByText(/Your conversations and questions will be here/);
-  expect(await readCollection(`users/${userId}/chatThreads`)).toEqual([]);
+    expect(await screen.findByText(/Corrections \(Spanish\)/)).toBeOnTheScreen();
+  });
+
+  test('the thread resumes after a restart, with its saved correction, used words and translation', async () => {
+    const { device } = await completeTurn();
+    await pressButton('Save as card');
+    await screen.findByRole('button', { name: 'Saved' });
+
+    await restartApp(device);
+    await openTab('AI');
+    await pressButton(/^At a café/);
+    await pressButton('Show translation');
+
+    expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
+    expect(screen.getAllByTestId('practice-word').map(({ props }) => props.accessibilityLabel)).toEqual([
+      'el café, used',
+      'la leche',
+      'la cuchara',
+    ]);
+    expect(screen.getByText(/What do you want to drink\?/)).toBeOnTheScreen();
+  });
+
+  test('the thread can be deleted', async () => {
+    const { userId } = await completeTurn();
+    await pressButton('Delete chat');
+    await pressButton('Delete');
+
+    await screen.findByText(/Your conversations and questions will be here/);
+    expect(await readServerDocuments(`users/${userId}/chatThreads`)).toEqual([]);
+  });
+
+  test('the reply can be reported', async () => {
+    const { userId } = await completeTurn();
+    for (const name of ['Report', 'Offensive or unsafe', 'Send report']) await pressButton(name);
+
+    await screen.findByText(/^Thank you/);
+    const reports = await readServerDocuments('contentReports');
+    expect(reports.find(({ reporterId }) => reporterId === userId)).toMatchObject({
+      target: { text: FIRST_REPLY },
+    });
+  });
 });
 
 test('a lost reply and a lost connection keep the typed text, and the retry is not counted again', async () => {
@@ -180,10 +210,10 @@ test('a lost reply and a lost connection keep the typed text, and the retry is n
   await pressButton('Send');
 
   await screen.findByLabelText(FIRST_REPLY);
-  expect(await countAiRequests(userId)).toBe(1);
+  expect(await act(() => countAiRequests(userId))).toBe(1);
 });
 
-test("a spoken message is answered in the device's voice, and the reply can be reported", async () => {
+test("a spoken message is answered in the device's voice", async () => {
   const { device, userId } = await openConversation();
 
   await pressButton('Speak instead');
@@ -194,32 +224,38 @@ test("a spoken message is answered in the device's voice, and the reply can be r
 
   await screen.findByText(/¿Dónde está la estación\?/);
   await waitFor(() => expect(device.textToSpeech.playbacks).toMatchObject([{ text: FIRST_REPLY }]));
-  expect(await countAiRequests(userId)).toBe(1);
-
-  await pressButton('Report');
-  await fireEventOn(await screen.findByText('Offensive or unsafe'), 'press');
-  await pressButton('Send report');
-  await screen.findByText(/^Thank you/);
-  expect(
-    (await readCollection('contentReports')).find(({ reporterId }) => reporterId === userId),
-  ).toMatchObject({ target: { text: FIRST_REPLY } });
+  expect(await act(() => countAiRequests(userId))).toBe(1);
 });
 
-test('the translator ignores a short press, plays a recorded translation and saves the foreign side as the front', async () => {
-  const { device, callFunction } = await openHub({ prepare: createKitchen });
-  await pressButton(/^Translator/);
-  await pressButton('Swap languages');
+describe('the translator', () => {
+  test('ignores a short press', async () => {
+    const { device, callFunction } = await openHub();
+    await pressButton(/^Translator/);
+    await holdMicrophone(device, 200);
 
-  await holdMicrophone(device, 200);
-  await screen.findByText(/too short/);
-  expect(callFunction).not.toHaveBeenCalled();
+    expect(await screen.findByText(/too short/)).toBeOnTheScreen();
+    expect(callFunction).not.toHaveBeenCalled();
+  });
 
-  await holdMicrophone(device, 3000);
-  expect(await screen.findByTestId('translated')).toHaveTextContent(/Where is the station\?/);
-  await waitFor(() => expect(device.audioPlayer.playbacks[0].uri).toMatch(/^data:audio\/mpeg;base64,./));
-  await pressButton('Save as card');
-  await pressButton(/^Kitchen/);
-  expect(await screen.findByTestId('card-front-input')).toHaveDisplayValue(/¿Dónde está la estación\?/);
+  test('shows and plays the translation of a recording', async () => {
+    const { device } = await openHub();
+    await pressButton(/^Translator/);
+    await holdMicrophone(device, 3000);
+
+    expect(await screen.findByTestId('translated')).toHaveTextContent(/¿Dónde está la estación\?/);
+    await waitFor(() => expect(device.audioPlayer.playbacks[0].uri).toMatch(/^data:audio\/mpeg;base64,./));
+  });
+
+  test('saves the foreign side as the front, also when it is the source', async () => {
+    const { device } = await openHub({ prepare: createKitchen });
+    await pressButton(/^Translator/);
+    await pressButton('Swap languages');
+    await holdMicrophone(device, 3000);
+
+    await pressButton('Save as card');
+    await pressButton(/^Kitchen/);
+    expect(await screen.findByTestId('card-front-input')).toHaveDisplayValue(/¿Dónde está la estación\?/);
+  });
 });
 
 test('the assistant opens with the studied card and returns to it', async () => {
@@ -241,13 +277,13 @@ test('the editor adds the generated cards that stay selected, with their edits, 
   const { userId } = await launchSignedInApp({ profile: CONSENTED_PROFILE, prepare: createKitchen });
   await openTab('My courses');
   await pressButton(/^Kitchen/);
-  await pressButton(/with AI/i);
+  await pressButton('Make cards with AI');
   await enterText('Topic', 'Travel');
   await pressButton('Make cards');
 
   await screen.findByText('20 of 20 selected');
   await pressButton('Select none');
-  await pressRole('checkbox', /station/);
+  await pressControl('checkbox', /station/);
   await pressButton('Edit “Dónde”');
   await enterText('Front (Spanish)', '¿dónde?');
   await pressButton('Save');
@@ -255,5 +291,5 @@ test('the editor adds the generated cards that stay selected, with their edits, 
 
   expect(await screen.findByText('5 cards')).toBeOnTheScreen();
   expect(await screen.findByText('¿dónde?')).toBeOnTheScreen();
-  expect(await countAiRequests(userId)).toBe(1);
+  expect(await act(() => countAiRequests(userId))).toBe(1);
 });

@@ -2,11 +2,12 @@ import { screen, within } from '@testing-library/react-native';
 
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
+import { enterText, pressButton, pressControl } from '@/tests/support/app/controls';
+import { advanceTime, launchSignedInApp } from '@/tests/support/app/launchApp';
+import { chooseCourseAction, expectListedFronts } from '@/tests/support/app/library';
+import { waitForPrompt } from '@/tests/support/app/study';
 import { importTestCourse } from '@/tests/support/catalog';
 import { createCourse } from '@/tests/support/createCourse';
-import { advanceTime, enterText, launchSignedInApp, pressButton } from '@/tests/support/launchApp';
-import { chooseCourseAction, expectListedFronts, pressRole } from '@/tests/support/library';
-import { waitForPrompt } from '@/tests/support/study';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 const ROWS = [
@@ -53,16 +54,17 @@ test('suspends the selected cards, and undo resumes only those that it changed',
   await pressButton('Select');
   await pressButton('Select all');
   await pressButton('Suspend');
-  await pressButton('Suspended · 3');
+  await screen.findByText('Suspended · 3');
 
   await pressButton('Undo');
+  await pressButton('Suspended · 1');
   await expectListedFronts(['olla']);
 });
 
 test('resumes a selected card', async () => {
   await openOwnCourse();
   await pressButton('Select');
-  await pressRole('checkbox', /^olla/);
+  await pressControl('checkbox', /^olla/);
   await pressButton('Resume');
 
   await pressButton('New · 2');
@@ -84,7 +86,7 @@ test('"Select all" and "Delete" remove only the cards that match the search', as
 
 test('studies a reversed set back to front', async () => {
   await openOwnCourse();
-  await pressRole('switch', 'Study back to front');
+  await pressControl('switch', 'Study back to front');
   await pressButton('Back');
   await chooseCourseAction('Kitchen', 'Study');
 

@@ -1,36 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getPublishedCourseId } from '@/domain/catalog/catalogIds';
 import { DAY_MS } from '@/domain/localDate';
 import { readPublishedCourse } from '@/functions/src/catalog/catalogDocuments';
 import { SEARCH_DEBOUNCE_MS } from '@/stores/catalogSearchStore';
+import { enterText, openTab, pressButton, pressControl } from '@/tests/support/app/controls';
+import { advanceTime, launchSignedInApp, restartApp, setOnline } from '@/tests/support/app/launchApp';
+import { waitForRequests } from '@/tests/support/app/requests';
+import { readServerDocuments, waitForServerDocuments } from '@/tests/support/app/serverData';
+import { gradeCurrentCard, waitForPrompt } from '@/tests/support/app/study';
 import { importTestCourse, publishTestCourse } from '@/tests/support/catalog';
 import { createStudiedCourse } from '@/tests/support/createStudiedCourse';
-import {
-  advanceTime,
-  enterText,
-  launchSignedInApp,
-  openTab,
-  pressButton,
-  restartApp,
-  setOnline,
-} from '@/tests/support/launchApp';
-import { readCollection, server } from '@/tests/support/server';
-import { gradeCurrentCard, waitForPrompt } from '@/tests/support/study';
+import { server } from '@/tests/support/server';
 
-// No other test file has courses in Esperanto, Latin or Mongolian.
-const LANGUAGES = { langFrom: 'en', langTo: 'eo' };
-const PROFILE = { targetLang: 'eo' };
+// Both presets share the catalog, so each has its own languages. No other file uses them, or Mongolian.
+const [LISTED_LANGUAGE, RECOMMENDED_LANGUAGE] = Platform.select({ ios: ['eo', 'la'], android: ['eu', 'gl'] });
+const LANGUAGES = { langFrom: 'en', langTo: LISTED_LANGUAGE };
+const PROFILE = { targetLang: LISTED_LANGUAGE };
 
 function createUniqueTitle() {
   return `Vortoj${randomUUID().slice(0, 8)}`;
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
 }
 
 async function openCourseDetail(device, title) {
@@ -51,7 +43,12 @@ async function openOwnCourse(cardCount) {
   return app;
 }
 
-test('a downloaded course plays offline, and its 5 reviews sync on reconnection', async () => {
+async function readCatalogCopy({ userId, prepared: courseId }) {
+  await waitForRequests();
+  return await act(() => readPublishedCourse(server.firestore, getPublishedCourseId(userId, courseId)));
+}
+
+test('acceptance check 5: a downloaded course plays offline, and its 5 reviews sync on reconnection', async () => {
   const { title } = await importTestCourse({ ...LANGUAGES, title: createUniqueTitle(), cardCount: 6 });
   const { device, userId } = await launchSignedInApp({ profile: PROFILE });
   await openCourseDetail(device, title);
@@ -71,18 +68,18 @@ test('a downloaded course plays offline, and its 5 reviews sync on reconnection'
     .map(({ uri }) => uri)
     .filter((uri) => uri.startsWith('file:'));
   expect(new Set(playedFileUris).size).toBeGreaterThanOrEqual(5);
-  expect(await readCollection(`users/${userId}/reviewLogs`)).toHaveLength(0);
+  expect(await readServerDocuments(`users/${userId}/reviewLogs`)).toHaveLength(0);
 
   await setOnline(device, true);
   await advanceTime(device, 0);
-  await waitFor(async () => expect(await readCollection(`users/${userId}/reviewLogs`)).toHaveLength(5));
+  await waitForServerDocuments(`users/${userId}/reviewLogs`, Array(5).fill({ grade: 4 }));
 });
 
 test('the recommended course starts from its detail screen, and can be left', async () => {
-  await importTestCourse({ key: 'latin', langFrom: 'en', langTo: 'la', title: 'Latin: first words' });
-  await launchSignedInApp({ profile: { targetLang: 'la' } });
+  await importTestCourse({ langFrom: 'en', langTo: RECOMMENDED_LANGUAGE, title: 'First words' });
+  await launchSignedInApp({ profile: { targetLang: RECOMMENDED_LANGUAGE } });
 
-  await pressButton(/Latin: first words/);
+  await pressButton(/First words/);
   expect(await screen.findAllByTestId('preview-card')).toHaveLength(5);
   await pressButton('Start');
   await waitForPrompt('word 1');
@@ -112,10 +109,16 @@ test('after the intro, the premium filter leads to a locked course and the Paywa
   expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
 });
 
-test('a language without courses offers AI cards, and offline the catalog shows its banner', async () => {
-  const { device } = await launchSignedInApp({ profile: { targetLang: 'mn' } });
+test('a language without courses offers AI cards', async () => {
+  await launchSignedInApp({ profile: { targetLang: 'mn' } });
   await openTab('Catalog');
+
   expect(await screen.findByRole('button', { name: 'Make cards with AI' })).toBeOnTheScreen();
+});
+
+test('offline, the catalog shows its banner and disables its filters', async () => {
+  const { device } = await launchSignedInApp({ profile: PROFILE });
+  await openTab('Catalog');
 
   await setOnline(device, false);
 
@@ -123,16 +126,22 @@ test('a language without courses offers AI cards, and offline the catalog shows 
   expect(screen.getByRole('button', { name: 'Level: All' })).toBeDisabled();
 });
 
-test("a user reports a course and blocks its author, which hides the author's courses", async () => {
+test('a course can be reported', async () => {
   const course = await publishTestCourse({ ...LANGUAGES, title: createUniqueTitle() });
   const { device, userId } = await launchSignedInApp({ profile: PROFILE });
   await openCourseDetail(device, course.title);
 
   for (const name of ['More options', 'Report this course', 'Spam', 'Send report']) await pressButton(name);
   await screen.findByText('Thank you. We’ll look into it.');
-  expect(await readCollection('contentReports')).toContainEqual(
+  expect(await readServerDocuments('contentReports')).toContainEqual(
     expect.objectContaining({ reporterId: userId, category: 'spam', excerpt: course.title }),
   );
+});
+
+test("blocking an author hides the author's courses", async () => {
+  const course = await publishTestCourse({ ...LANGUAGES, title: createUniqueTitle() });
+  const { device } = await launchSignedInApp({ profile: PROFILE });
+  await openCourseDetail(device, course.title);
 
   for (const name of ['More options', 'Block this author', 'Block']) await pressButton(name);
   await screen.findByText(/^You blocked this author/);
@@ -142,20 +151,18 @@ test("a user reports a course and blocks its author, which hides the author's co
   expect(await screen.findByText(course.title)).toBeOnTheScreen();
 });
 
-test('a course of 4 cards cannot be published', async () => {
-  await openOwnCourse(4);
+test('acceptance check 12: a set of 4 cards cannot be published', async () => {
+  const app = await openOwnCourse(4);
 
   await pressControl('switch', 'Publish to catalog');
 
   expect(screen.getByText('Needs at least 10 cards')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Publish to catalog' })).not.toBeChecked();
+  expect(await readCatalogCopy(app)).toBeNull();
 });
 
 test('a course of 10 cards is published under a display name, and unpublished', async () => {
-  const { userId } = await openOwnCourse(10);
-  const [ownCourse] = await readCollection(`users/${userId}/courses`);
-  const readCatalogCopy = () =>
-    readPublishedCourse(server.firestore, getPublishedCourseId(userId, ownCourse.id));
+  const app = await openOwnCourse(10);
 
   await pressControl('switch', 'Publish to catalog');
   await enterText('Your name in the catalog', 'ola@example.com');
@@ -167,10 +174,10 @@ test('a course of 10 cards is published under a display name, and unpublished', 
   await pressControl('checkbox', /^I accept/);
   await pressButton('Publish');
   await screen.findByText('Your set is in the catalog');
-  expect(await readCatalogCopy()).toMatchObject({ title: 'Kitchen', authorName: 'Ola', cardCount: 10 });
+  expect(await readCatalogCopy(app)).toMatchObject({ title: 'Kitchen', authorName: 'Ola', cardCount: 10 });
 
   await pressControl('switch', 'Publish to catalog');
   await pressButton('Unpublish');
   await screen.findByText('Only you can see this set');
-  expect(await readCatalogCopy()).toBeNull();
+  expect(await readCatalogCopy(app)).toBeNull();
 });

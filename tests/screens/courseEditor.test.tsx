@@ -1,17 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { dispatchEvent, enterText, openTab, pressButton } from '@/tests/support/app/controls';
+import { launchSignedInApp, restartApp, setAppState } from '@/tests/support/app/launchApp';
+import { expectListedFronts } from '@/tests/support/app/library';
+import { readServerDocuments, waitForServerDocuments } from '@/tests/support/app/serverData';
+import { gradeCurrentCard, waitForPrompt } from '@/tests/support/app/study';
 import { createCourse } from '@/tests/support/createCourse';
-import {
-  enterText,
-  launchSignedInApp,
-  openTab,
-  pressButton,
-  restartApp,
-  setAppState,
-} from '@/tests/support/launchApp';
-import { expectListedFronts } from '@/tests/support/library';
-import { readCollection } from '@/tests/support/server';
-import { gradeCurrentCard, waitForPrompt } from '@/tests/support/study';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 const FRONT = 'Front (Spanish)';
@@ -35,7 +29,7 @@ async function typeCard(front, back) {
     [BACK, back],
   ]) {
     await enterText(label, text);
-    await act(async () => void fireEvent(screen.getByLabelText(label), 'submitEditing'));
+    await dispatchEvent(screen.getByLabelText(label), 'submitEditing');
   }
 }
 
@@ -167,7 +161,7 @@ test('deleting a set removes its review items on the device and on the server', 
     ['cuchara', 'spoon', { schedule: createSchedule({ dueAt: 0 }) }],
   ]);
   const reviewItemsPath = `users/${userId}/reviewItems`;
-  const [{ id: cardId }] = await readCollection(reviewItemsPath);
+  const [{ id: cardId }] = await readServerDocuments(reviewItemsPath);
   expect(await readProgressShards(device)).toContain(cardId);
   expect(screen.getByText('1 due')).toBeOnTheScreen();
 
@@ -178,6 +172,38 @@ test('deleting a set removes its review items on the device and on the server', 
   expect(screen.queryByRole('tab', { name: /due/ })).toBeNull();
 
   await setAppState('background');
-  await waitFor(async () => expect(await readCollection(reviewItemsPath)).toEqual([]));
+  await waitForServerDocuments(reviewItemsPath, []);
   await waitFor(async () => expect(await readProgressShards(device)).not.toContain(cardId));
+});
+
+describe('from the editor', () => {
+  test('"Export as CSV" shares the cards of the set', async () => {
+    const { device } = await openEditor();
+    await pressButton('More options');
+    await pressButton('Export as CSV');
+
+    await waitFor(() =>
+      expect(device.sharing.sharedFiles).toMatchObject([
+        { fileName: 'Kitchen.csv', text: expect.stringMatching(/cuchara.+tenedor.+cuchillo/s) },
+      ]),
+    );
+  });
+
+  test('"Statistics" opens with the set selected', async () => {
+    await openEditor([['cuchara', 'spoon', { schedule: createSchedule({ intervalDays: 30 }) }]]);
+    await pressButton('More options');
+    await pressButton('Statistics');
+
+    expect(await screen.findByLabelText('Well known: 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Kitchen' })).toBeSelected();
+  });
+
+  test('"Make cards with AI" opens from an empty set, and Back returns to it', async () => {
+    await openEditor([]);
+    await pressButton(/^Make cards with AI/);
+    expect(await screen.findByLabelText('Topic')).toBeOnTheScreen();
+
+    await pressButton('Back');
+    expect(await screen.findByTestId('course-editor')).toBeOnTheScreen();
+  });
 });

@@ -1,26 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { COLLECTION_CREATED_AT, createAnkiPackage } from '@/dev/fixtures/ankiPackage';
 import { DAY_MS } from '@/domain/localDate';
-import {
-  enterText,
-  launchSignedInApp,
-  openTab,
-  pressButton,
-  restartApp,
-  setOnline,
-} from '@/tests/support/launchApp';
+import { enterText, openTab, pressButton, pressControl } from '@/tests/support/app/controls';
+import { launchSignedInApp, restartApp, setOnline } from '@/tests/support/app/launchApp';
 import { COURSE_FIELDS } from '@/tests/support/syncFixtures';
 
 async function openImportScreen(options = {}) {
   const app = await launchSignedInApp(options);
   await pressButton(/Import your cards/);
   return app;
-}
-
-async function selectOption(name) {
-  const option = await screen.findByRole('radio', { name });
-  await act(async () => void fireEvent.press(option));
 }
 
 test('an Anki deck imported offline keeps its due cards across a restart', async () => {
@@ -52,7 +41,7 @@ test('pasted text is studied with the columns that the user chose', async () => 
   await enterText('Or paste a list', 'tide\tla marea\nwave\tla ola');
   await pressButton('Continue');
   await pressButton(/^Column 2/);
-  await selectOption('Front');
+  await pressControl('radio', 'Front');
   await pressButton('Import 2 cards');
   await pressButton('Study now');
 
@@ -87,7 +76,7 @@ test('a course exported as CSV adds nothing when it is imported back', async () 
   await pressButton('Import cards');
   await pressButton('Choose a file');
   await pressButton(/· New set$/);
-  await selectOption(/^Kitchen/);
+  await pressControl('radio', /^Kitchen/);
 
   expect(await screen.findByText('All of these cards are already in this set.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();

@@ -1,22 +1,24 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { MONTHLY_PRODUCT_ID } from '@/domain/billing/products';
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { DAY_MS, HOUR_MS } from '@/domain/localDate';
 import { createAccessCodes } from '@/functions/src/accessCodes/manageAccessCodes';
-import { importCourseOnSale, prepareFreeUser, replaceIntro } from '@/tests/support/billing/accessFixtures';
+import { enterText, pressButton, pressControl } from '@/tests/support/app/controls';
 import {
   advanceTime,
-  enterText,
   launchApp,
   launchSignedInApp,
-  pressButton,
   restartApp,
+  runFirstSync,
   setOnline,
-} from '@/tests/support/launchApp';
-import { readCollection, server } from '@/tests/support/server';
-import { gradeCurrentCard } from '@/tests/support/study';
+  terminateApp,
+} from '@/tests/support/app/launchApp';
+import { readServerDocuments } from '@/tests/support/app/serverData';
+import { gradeCurrentCard } from '@/tests/support/app/study';
+import { importCourseOnSale, prepareFreeUser, replaceIntro } from '@/tests/support/billing/accessFixtures';
+import { server } from '@/tests/support/server';
 import { createTestDevice, TEST_PASSWORD } from '@/tests/support/testDevice';
 
 const COURSE_BUTTON = /Business English/;
@@ -34,7 +36,7 @@ async function launchPaywall(lockedCourse = course) {
 }
 
 async function listGainedEntitlements(userId) {
-  return (await readCollection(`users/${userId}/entitlements`)).filter(({ kind }) => kind !== 'intro');
+  return (await readServerDocuments(`users/${userId}/entitlements`)).filter(({ kind }) => kind !== 'intro');
 }
 
 function waitForPaywallToClose() {
@@ -50,14 +52,12 @@ async function expectCourseToOpen() {
   expect(await screen.findByTestId('card-prompt')).toHaveTextContent('word 1');
 }
 
-async function dismissAlert(title) {
-  await screen.findByRole('header', { name: title });
-  await pressButton('OK');
-}
-
-async function redeemCode(code) {
+async function launchAndRedeemCode(code) {
+  const user = await launchPaywall();
+  await pressButton('Enter an access code');
   await enterText('Code', code);
   await pressButton('Redeem code');
+  return user;
 }
 
 async function createCode(terms = {}) {
@@ -68,7 +68,7 @@ describe('purchases', () => {
   test('acceptance check 9: after the intro a premium course opens the paywall, and buying it is permanent', async () => {
     const { device, userId } = await launchPaywall();
     expect(await screen.findByText('Unlock this course')).toBeOnTheScreen();
-    fireEvent.press(await screen.findByRole('radio', { name: /This course only.*\$14\.99/ }));
+    await pressControl('radio', /This course only.*\$14\.99/);
     await pressButton('Buy this course');
     await waitForPaywallToClose();
     await expectCourseToOpen();
@@ -87,13 +87,12 @@ describe('purchases', () => {
     expect(await screen.findByText('1 month free, then $7.99 a month. Cancel any time.')).toBeOnTheScreen();
     await pressButton('Start free trial');
     await waitForPaywallToClose();
-    await screen.unmountAsync();
+    await terminateApp();
 
     const device = { ...createTestDevice(), billing: firstInstall.billing };
     await device.auth.signInWithPassword(email, TEST_PASSWORD);
     await launchApp(device);
-    await screen.findByText('Getting your account ready');
-    await advanceTime(device, 0);
+    await runFirstSync(device);
     await pressButton('Profile');
     const restoreSpy = jest.spyOn(device.billing, 'restore');
     await pressButton('Restore purchases');
@@ -108,22 +107,29 @@ describe('purchases', () => {
     await expectCourseToOpen();
   });
 
-  test('cancelled, failed, unreachable and pending each have a message, and only approval gives access', async () => {
-    const { device, userId } = await launchPaywall();
+  async function attemptPurchase(behavior) {
+    const user = await launchPaywall();
     await screen.findByTestId('purchase-button');
-    async function attemptPurchase(behavior) {
-      device.billing.updateSettings({ behavior });
-      await pressButton('Start free trial');
-    }
+    user.device.billing.updateSettings({ behavior });
+    await pressButton('Start free trial');
+    return user;
+  }
 
-    await attemptPurchase('cancel');
-    expect(await screen.findByText('Purchase cancelled. You haven’t been charged.')).toBeOnTheScreen();
-    await attemptPurchase('fail');
-    await dismissAlert('That didn’t go through');
-    await attemptPurchase('unreachable');
-    await dismissAlert('Can’t reach the store');
-    await attemptPurchase('stay_pending');
-    await dismissAlert('Your payment is pending');
+  test.each([
+    ['cancel', 'Purchase cancelled. You haven’t been charged.'],
+    ['fail', 'That didn’t go through'],
+    ['unreachable', 'Can’t reach the store'],
+  ])('the store outcome "%s" has its own message and gives no access', async (behavior, expectedMessage) => {
+    const { userId } = await attemptPurchase(behavior);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(await listGainedEntitlements(userId)).toEqual([]);
+  });
+
+  test('a pending purchase gives access only once it is approved', async () => {
+    const { device, userId } = await attemptPurchase('stay_pending');
+    await screen.findByText('Your payment is pending');
+    await pressButton('OK');
     expect(await listGainedEntitlements(userId)).toEqual([]);
 
     await act(() => device.billing.updatePurchase(MONTHLY_PRODUCT_ID, { status: 'active' }));
@@ -178,24 +184,26 @@ describe('purchases', () => {
 });
 
 describe('access codes', () => {
-  test('acceptance check 10: a bad code is not recognised, and no refused code creates an entitlement', async () => {
-    const { userId } = await launchPaywall();
-    await pressButton('Enter an access code');
+  test('acceptance check 10: a bad code is not recognised and creates no entitlement', async () => {
+    const { userId } = await launchAndRedeemCode('NOT-A-CODE');
 
-    await redeemCode('NOT-A-CODE');
     expect(await screen.findByText('Code not recognised')).toBeOnTheScreen();
     expect(screen.getByLabelText('Code')).toHaveDisplayValue('NOT-A-CODE');
-    await redeemCode(await createCode({ maxUses: 0 }));
-    expect(await screen.findByText('This code has been used up')).toBeOnTheScreen();
-    await redeemCode(await createCode({ expiresAt: 0 }));
-    expect(await screen.findByText('This code has expired')).toBeOnTheScreen();
+    expect(await listGainedEntitlements(userId)).toEqual([]);
+  });
+
+  test.each([
+    [{ maxUses: 0 }, 'This code has been used up'],
+    [{ expiresAt: 0 }, 'This code has expired'],
+  ])('a code with %j is refused with its own message', async (terms, expectedMessage) => {
+    const { userId } = await launchAndRedeemCode(await createCode(terms));
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(await listGainedEntitlements(userId)).toEqual([]);
   });
 
   test('a valid code returns to where the paywall was opened', async () => {
-    await launchPaywall();
-    await pressButton('Enter an access code');
-    await redeemCode(` ${(await createCode()).toLowerCase()} `);
+    await launchAndRedeemCode(` ${(await createCode()).toLowerCase()} `);
 
     await waitForPaywallToClose();
     await expectCourseToOpen();

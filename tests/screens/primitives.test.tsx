@@ -22,6 +22,7 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import { useDialog } from '@/contexts/DialogContext';
 import { HapticsProvider } from '@/contexts/HapticsContext';
 import { I18nProvider } from '@/contexts/I18nContext';
+import { pressButton } from '@/tests/support/app/controls';
 
 function Providers({ children }) {
   return (
@@ -38,10 +39,6 @@ function Providers({ children }) {
 async function renderWithProviders(element) {
   render(element, { wrapper: Providers });
   await act(async () => undefined);
-}
-
-function pressButton(name) {
-  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function emitKeyboardEvent(transition, event) {

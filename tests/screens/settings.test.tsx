@@ -1,17 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
+import { dispatchEvent, pressButton, pressControl } from '@/tests/support/app/controls';
+import { launchSignedInApp, restartApp, setAppState, setOnline } from '@/tests/support/app/launchApp';
+import { waitForRequests } from '@/tests/support/app/requests';
+import { readServerDocument } from '@/tests/support/app/serverData';
 import { importTestCourse } from '@/tests/support/catalog';
 import { createCourse } from '@/tests/support/createCourse';
-import {
-  launchSignedInApp,
-  pressButton,
-  restartApp,
-  setAppState,
-  setOnline,
-} from '@/tests/support/launchApp';
-import { pressControl } from '@/tests/support/pressControl';
-import { server } from '@/tests/support/server';
 
 async function openSettings(options = {}) {
   const user = await launchSignedInApp(options);
@@ -20,12 +15,12 @@ async function openSettings(options = {}) {
   return user;
 }
 
-async function readProfile(userId) {
-  return (await server.firestore.doc(`users/${userId}`).get()).data();
+function readProfile(userId) {
+  return readServerDocument(`users/${userId}`);
 }
 
 async function syncAndReadProfile(userId) {
-  await act(async () => void fireEvent.press(screen.getByTestId('sync-status')));
+  await dispatchEvent(screen.getByTestId('sync-status'), 'press');
   await screen.findByText('Everything is synced');
   return readProfile(userId);
 }
@@ -58,7 +53,8 @@ test('the interface language sets the layout direction and is saved to the accou
   expect(device.layoutDirection.isRtl).toBe(true);
 
   await setAppState('background');
-  await waitFor(async () => expect((await readProfile(userId)).uiLang).toBe('ar'));
+  await waitForRequests();
+  expect(await readProfile(userId)).toMatchObject({ uiLang: 'ar' });
 });
 
 test('device preferences survive a restart', async () => {
@@ -66,8 +62,8 @@ test('device preferences survive a restart', async () => {
   await pressControl('radio', 'Dark');
   await pressControl('switch', 'Play audio automatically');
   await pressControl('switch', 'Vibrate on touch');
-  await act(async () => void fireEvent(screen.getByTestId('speech-rate-slider'), 'valueChange', 6));
-  await act(async () => void fireEvent(screen.getByTestId('speech-rate-slider'), 'slidingComplete', 6));
+  await dispatchEvent(screen.getByTestId('speech-rate-slider'), 'valueChange', 6);
+  await dispatchEvent(screen.getByTestId('speech-rate-slider'), 'slidingComplete', 6);
   expect(device.textToSpeech.playbacks).toMatchObject([{ rate: 0.6 }]);
 
   await restartApp(device);
@@ -78,15 +74,21 @@ test('device preferences survive a restart', async () => {
   expect(screen.getByText('60%')).toBeVisible();
 });
 
-test('AI consent can be withdrawn and authors unblocked', async () => {
-  const { userId } = await openSettings({ profile: { aiConsentAt: 1, blockedAuthorIds: ['author-1'] } });
+test('AI consent can be withdrawn', async () => {
+  const { userId } = await openSettings({ profile: { aiConsentAt: 1 } });
   await pressControl('switch', 'Share with our AI provider');
   await pressButton('Stop sharing');
+
+  expect(await syncAndReadProfile(userId)).toMatchObject({ aiConsentAt: null });
+});
+
+test('blocked authors can be unblocked', async () => {
+  const { userId } = await openSettings({ profile: { blockedAuthorIds: ['author-1'] } });
   await pressButton(/^Blocked authors/);
   await pressButton('Unblock all');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeVisible();
-  expect(await syncAndReadProfile(userId)).toMatchObject({ aiConsentAt: null, blockedAuthorIds: [] });
+  expect(await syncAndReadProfile(userId)).toMatchObject({ blockedAuthorIds: [] });
 });
 
 test("the export shares a file with the user's cards", async () => {

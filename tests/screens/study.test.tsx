@@ -1,22 +1,21 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DAY_MS } from '@/domain/localDate';
 import { createTranslate } from '@/locales/createTranslate';
 import { loadPreferencesStore } from '@/stores/preferencesStore';
+import { enterText, pressButton, waitForTextContent } from '@/tests/support/app/controls';
 import {
   advanceTime,
-  enterText,
   launchApp,
   launchSignedInApp,
-  pressButton,
   restartApp,
   setAppState,
-} from '@/tests/support/launchApp';
-import { readCollection } from '@/tests/support/server';
-import { gradeCurrentCard, pressGrade, showAnswer, waitForPrompt } from '@/tests/support/study';
-import { addCourse, COURSE_FIELDS, createSchedule } from '@/tests/support/syncFixtures';
+} from '@/tests/support/app/launchApp';
+import { waitForServerDocuments } from '@/tests/support/app/serverData';
+import { gradeCurrentCard, pressGrade, showAnswer, waitForPrompt } from '@/tests/support/app/study';
+import { addCourse, COURSE_FIELDS, createSchedule, START_TIME } from '@/tests/support/syncFixtures';
 import { createOnboardedUser, createTestDevice } from '@/tests/support/testDevice';
 
 async function launchStudySession(cardCount, { getCardOverrides = undefined, time = undefined } = {}) {
@@ -29,12 +28,6 @@ async function launchStudySession(cardCount, { getCardOverrides = undefined, tim
   return app;
 }
 
-function waitForServerDocuments(userId, collection, expectedDocuments) {
-  return waitFor(async () =>
-    expect(await readCollection(`users/${userId}/${collection}`)).toMatchObject(expectedDocuments),
-  );
-}
-
 function swipeCard(translationX) {
   return act(async () =>
     fireGestureHandler(getByGestureTestId('card-swipe'), [
@@ -45,26 +38,28 @@ function swipeCard(translationX) {
 }
 
 describe('scheduling', () => {
-  test('grade 5 on two different days gives intervals of 1 and 6 days and an easiness of 2.7', async () => {
-    const { device, userId } = await launchStudySession(1, { time: Date.now() - 2 * DAY_MS });
+  test('acceptance check 3: grade 5 on two different days gives intervals of 1 and 6 days and an easiness of 2.7', async () => {
+    const { device, userId } = await launchStudySession(1, { time: START_TIME });
     await gradeCurrentCard(device, 5);
     await pressButton('Done');
-    await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays: 1 }]);
+    await waitForServerDocuments(`users/${userId}/reviewItems`, [{ intervalDays: 1 }]);
 
     await advanceTime(device, DAY_MS);
     await pressButton('Review now');
     await gradeCurrentCard(device, 5);
-    await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays: 6, easiness: 2.7 }]);
+    await waitForServerDocuments(`users/${userId}/reviewItems`, [{ intervalDays: 6, easiness: 2.7 }]);
   });
 
-  test('grade 2 resets the repetitions, adds a lapse and repeats the card in the same session', async () => {
+  test('acceptance check 4: grade 2 resets the repetitions, adds a lapse and repeats the card in the same session', async () => {
     const { device, userId } = await launchStudySession(2, {
       getCardOverrides: (index) =>
         index === 0 ? { schedule: createSchedule({ repetitions: 3, lapses: 1 }) } : {},
     });
     await gradeCurrentCard(device, 2);
     await setAppState('background');
-    await waitForServerDocuments(userId, 'reviewItems', [{ repetitions: 0, lapses: 2, state: 'learning' }]);
+    await waitForServerDocuments(`users/${userId}/reviewItems`, [
+      { repetitions: 0, lapses: 2, state: 'learning' },
+    ]);
 
     await setAppState('active');
     await waitForPrompt('front 1');
@@ -75,45 +70,16 @@ describe('scheduling', () => {
   });
 
   test('grade 4 on three due dates, with a restart after each, gives intervals of 1, 6 and 15 days', async () => {
-    const { device, userId } = await launchStudySession(1, { time: Date.now() - 30 * DAY_MS });
+    const { device, userId } = await launchStudySession(1, { time: START_TIME });
     for (const intervalDays of [1, 6, 15]) {
       await showAnswer(device);
       await pressButton(new RegExp(`^4 Good. Comes back in ${intervalDays} day`));
-      await waitForServerDocuments(userId, 'reviewItems', [{ intervalDays }]);
+      await waitForServerDocuments(`users/${userId}/reviewItems`, [{ intervalDays }]);
       device.clock.setTime(device.clock.getTime() + intervalDays * DAY_MS);
       await restartApp(device);
       expect(await screen.findByLabelText('Due for review: 1')).toBeOnTheScreen();
       await pressButton('Review now');
     }
-  });
-
-  test('a card graded late in the evening can be reviewed early the next morning', async () => {
-    const { device, userId } = await launchStudySession(1, { time: Date.parse('2026-03-02T22:15:00Z') });
-    await gradeCurrentCard(device, 4);
-    await pressButton('Done');
-    device.clock.setTime(Date.parse('2026-03-03T07:30:00Z'));
-    await setAppState('active');
-
-    expect(await screen.findByText('1 more due later today')).toBeOnTheScreen();
-    await pressButton('Review now');
-    await gradeCurrentCard(device, 4);
-    await waitForServerDocuments(userId, 'reviewItems', [{ repetitions: 2 }]);
-  });
-
-  test('the 12 cards that fall due while the app is in the background are on Home and in the queue', async () => {
-    const dueAt = Date.now();
-    const { device } = await launchSignedInApp({
-      time: dueAt - DAY_MS,
-      prepare: ({ database }) => addCourse(database, 12, () => ({ schedule: createSchedule({ dueAt }) })),
-    });
-    expect(screen.getByText('All caught up')).toBeOnTheScreen();
-    await setAppState('background');
-    device.clock.setTime(dueAt);
-    await setAppState('active');
-
-    expect(await screen.findByLabelText('Due for review: 12')).toBeOnTheScreen();
-    await pressButton('Review now');
-    expect(await screen.findByText('Card 1 of 12')).toBeOnTheScreen();
   });
 });
 
@@ -146,7 +112,7 @@ describe('grading', () => {
     await advanceTime(device, 20);
     expect(await screen.findByText('Card 2 of 3')).toBeOnTheScreen();
     await pressButton('Close');
-    await waitForServerDocuments(userId, 'reviewLogs', [{ grade: 4 }]);
+    await waitForServerDocuments(`users/${userId}/reviewLogs`, [{ grade: 4 }]);
   });
 
   test('a full disk is reported, and the grade can be given again', async () => {
@@ -236,7 +202,7 @@ describe('the card', () => {
     await pressButton('Edit card');
     await enterText('Back (English)', 'spoon');
     await pressButton('Save');
-    await waitFor(() => expect(screen.getByTestId('card-answer')).toHaveTextContent('spoon'));
+    await waitForTextContent('card-answer', 'spoon');
   });
 
   test('back to front, asks with the back and speaks the front only with the answer', async () => {

@@ -1,12 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { INTRODUCTION_MS } from '@/app/study/card/KidsCard';
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
 import { CHOICE_FEEDBACK_MS } from '@/stores/study/studyStore';
+import { enterText, pressButton } from '@/tests/support/app/controls';
+import { advanceTime, launchSignedInApp, setOnline } from '@/tests/support/app/launchApp';
+import { gradeCurrentCard, showAnswer, waitForPrompt } from '@/tests/support/app/study';
 import { importTestCourse } from '@/tests/support/catalog';
-import { advanceTime, enterText, launchSignedInApp, pressButton, setOnline } from '@/tests/support/launchApp';
-import { gradeCurrentCard, showAnswer, waitForPrompt } from '@/tests/support/study';
 
 async function launchCatalogSession(courseOptions, { isOnline = true } = {}) {
   const entry = await importTestCourse({ cardCount: 4, ...courseOptions });
@@ -123,7 +124,7 @@ test('a catalog card can be reported but not edited', async () => {
   await launchCatalogSession({ cardKind: 'text' });
   expect(screen.queryByRole('button', { name: 'Edit card' })).toBeNull();
   await pressButton('Report a mistake');
-  fireEvent.press(await screen.findByText('Spelling mistake'));
+  await pressButton('Spelling mistake');
   await enterText('Details', 'A letter is missing.');
   await pressButton('Send report');
   expect(await screen.findByText('Thank you. We’ll look into it.')).toBeOnTheScreen();

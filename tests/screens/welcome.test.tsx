@@ -1,15 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/localDate';
 import { AuthError } from '@/services/auth';
-import {
-  advanceTime,
-  enterText,
-  launchApp,
-  launchSignedInApp,
-  pressButton,
-  setOnline,
-} from '@/tests/support/launchApp';
+import { enterText, pressButton, pressControl } from '@/tests/support/app/controls';
+import { launchApp, launchSignedInApp, runFirstSync, setOnline } from '@/tests/support/app/launchApp';
+import { readServerDocument, readServerDocuments } from '@/tests/support/app/serverData';
 import { server } from '@/tests/support/server';
 import {
   createOnboardedUser,
@@ -36,31 +31,20 @@ const submitRegistration = (email, password) =>
 const submitSignIn = (email, password) =>
   submitCredentials('I already have an account', 'Sign in', email, password);
 
-/** The first sync starts on a timer of the fake clock. */
-async function startFirstSync(device) {
-  await screen.findByText('Getting your account ready');
-  await advanceTime(device, 0);
-}
-
-async function selectOption(name) {
-  const option = await screen.findByRole('radio', { name });
-  await act(async () => void fireEvent.press(option));
-}
-
 test('acceptance check 1: a new account completes onboarding, sees the empty Home and gets 3 days of access', async () => {
   const email = createTestEmail();
   const device = await launchApp();
   await submitRegistration(` ${email} `);
-  await startFirstSync(device);
+  await runFirstSync(device);
 
   await enterText('Search languages', 'polski');
-  await selectOption('Polish');
+  await pressControl('radio', 'Polish');
   await pressButton('Continue');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   await enterText('Search languages', 'thai');
-  await selectOption('Thai');
+  await pressControl('radio', 'Thai');
   await pressButton('Continue');
-  await selectOption(/^Intermediate/);
+  await pressControl('radio', /^Intermediate/);
   await pressButton('Continue');
   await pressButton('Increase: New cards a day');
   await pressButton('Start learning');
@@ -70,10 +54,13 @@ test('acceptance check 1: a new account completes onboarding, sees the empty Hom
 
   await pressButton('1 change waiting to sync');
   await screen.findByText('Everything is synced');
-  const { uid } = await server.auth.getUserByEmail(email);
-  const user = (await server.firestore.doc(`users/${uid}`).get()).data();
+  const { uid } = await act(() => server.auth.getUserByEmail(email));
+  const user = await readServerDocument(`users/${uid}`);
   expect(user).toMatchObject({ nativeLang: 'pl', targetLang: 'th', level: 'B1', dailyGoal: 15 });
   expect(user.introEndsAt - user.createdAt).toBe(3 * DAY_MS);
+  expect(await readServerDocuments(`users/${uid}/entitlements`)).toMatchObject([
+    { kind: 'intro', state: 'active', endsAt: user.introEndsAt },
+  ]);
 });
 
 test('an invalid address and a short password are explained beside their fields', async () => {
@@ -145,7 +132,7 @@ test('the selected interface language is applied', async () => {
   await launchApp();
   await pressButton('App language: English');
   await enterText('Search languages', 'german');
-  await selectOption('German');
+  await pressControl('radio', 'German');
 
   expect(await screen.findByLabelText(/: Deutsch$/)).toBeVisible();
 });

@@ -1,17 +1,12 @@
+import { COURSE_FIELDS, createImportedCards } from './syncFixtures';
+
 /** Creates an own course and grades card N with 4 at `reviewTimes[N]`. The device's time is restored afterwards. */
 export async function createStudiedCourse(
   { database, device },
   { title = 'Kitchen', cardCount, reviewTimes = [] },
 ) {
-  const courseId = await database.createCourse({ title, description: '', langFrom: 'en', langTo: 'es' });
-  await database.importCards(
-    courseId,
-    Array.from({ length: cardCount }, (_, index) => ({
-      sourceKey: `${index}`,
-      front: `front ${index}`,
-      back: `back ${index}`,
-    })),
-  );
+  const courseId = await database.createCourse({ ...COURSE_FIELDS, title });
+  await database.importCards(courseId, createImportedCards(cardCount));
 
   const cards = await database.listCards(courseId);
   const initialTime = device.clock.getTime();

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from './launchApp';
+import { dispatchEvent, pressButton, waitForTextContent } from './controls';
+import { advanceTime } from './launchApp';
 
 const READING_TIME_MS = 1000;
 
 export function waitForPrompt(text) {
-  return waitFor(() => expect(screen.getByTestId('card-prompt')).toHaveTextContent(text));
+  return waitForTextContent('card-prompt', text);
 }
 
 /** Shows the answer and waits until the grade buttons accept a press. */
@@ -15,7 +16,7 @@ export async function showAnswer(device) {
 }
 
 export function pressGrade(grade) {
-  return act(async () => void fireEvent.press(screen.getByTestId(`grade-${grade}`)));
+  return dispatchEvent(screen.getByTestId(`grade-${grade}`), 'press');
 }
 
 /** Resolves once the grade is stored and the next card, if any, accepts a press. */

@@ -1,9 +1,21 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
-// A function's first call starts a process in the emulator, which takes seconds on a busy machine.
+import { detachDevice, fetchFromDevice, waitForRequests } from '@/tests/support/app/requests';
+
+// The emulators can take seconds to respond on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
+
+globalThis.fetch = fetchFromDevice;
+
+// The library's own hook yields to the event loop before it unmounts, which lets the app render outside act.
+afterEach(async () => {
+  await cleanupAsync();
+  detachDevice();
+  await waitForRequests();
+});
 
 jest.mock(
   'react-native-safe-area-context',

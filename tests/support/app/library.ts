@@ -1,11 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressButton } from './launchApp';
-
-export async function pressRole(role, name) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(element));
-}
+import { openTab, pressButton } from './controls';
 
 export async function chooseCourseAction(title, actionName) {
   await openTab('My courses');
