@@ -26,7 +26,7 @@ export function CourseSummary({ course }: CourseSummaryProps): ReactElement {
   const { t } = useI18n();
   const { fontScale } = useWindowDimensions();
   const { origin, languages, textLang } = useCourseLabels(course);
-  const studiedCount = useUserData((state) => state.overview.byCourseId.get(course.id)?.studiedCount);
+  const studiedCount = useUserData((state) => state.overview.byCourseId.get(course.id)?.studiedCount ?? 0);
 
   return (
     <Card>
@@ -36,7 +36,7 @@ export function CourseSummary({ course }: CourseSummaryProps): ReactElement {
           <AppText variant="captionStrong" color="accent">
             {origin}
           </AppText>
-          <AppText accessibilityRole="header" variant="heading" lang={textLang}>
+          <AppText accessibilityRole="header" variant="heading" lang={textLang} style={styles.title}>
             {course.title}
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -55,7 +55,8 @@ export function CourseSummary({ course }: CourseSummaryProps): ReactElement {
           {t('catalog.detail.monolingual')}
         </AppText>
       )}
-      {studiedCount !== undefined && (
+      {/* A download enrolls the user, and must not move its own controls by adding this section. */}
+      {studiedCount > 0 && (
         <View style={styles.progress}>
           <ProgressBar
             progress={studiedCount / course.cardCount}
@@ -73,5 +74,6 @@ export function CourseSummary({ course }: CourseSummaryProps): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
   progress: { gap: SPACING.sm },
 });

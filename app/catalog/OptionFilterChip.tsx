@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export type FilterChipProps<Value> = {
   name: string;
@@ -26,6 +27,7 @@ export function OptionFilterChip<Value>({
   ...chipProps
 }: FilterChipProps<Value> & { options: readonly FilterOption<Value>[] }): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const unrestrictedOption: FilterOption<Value> = { value: null, label: t('common.all') };
   const selectedOption = options.find((option) => option.value === value) ?? unrestrictedOption;
@@ -51,7 +53,7 @@ export function OptionFilterChip<Value>({
             <OptionCard
               key={String(option.value)}
               title={option.label}
-              leading={option.leading}
+              leading={!isLargeText && option.leading}
               isSelected={option.value === value}
               onPress={() => selectValue(option.value)}
               style={styles.option}

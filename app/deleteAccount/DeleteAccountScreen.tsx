@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useI18n } from '@/contexts/I18nContext';
 import { useAppStores } from '@/contexts/StoresContext';
 import { foldText } from '@/domain/foldText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSignInAction } from '@/hooks/useSignInAction';
 import { useUserData } from '@/hooks/useUserData';
@@ -20,6 +21,7 @@ import { SubscriptionWarning } from './SubscriptionWarning';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
   const { accountDeletionStore } = useAppStores();
   const userId = useUserData((state) => state.userId);
   const isOnline = useIsOnline();
@@ -39,34 +41,34 @@ export function DeleteAccountScreen(): ReactElement {
     });
   }
 
+  const confirmationForm = (
+    <>
+      {isOnline && error && <Banner tone="danger" message={t('deleteAccount.failed')} />}
+      <TextField
+        testID="deletion-confirmation-input"
+        label={t('deleteAccount.confirmationLabel', { word })}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        readOnly={isRunning}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Button
+        label={t(isRunning ? 'deleteAccount.deleting' : 'deleteAccount.submit')}
+        icon="trash-outline"
+        variant="danger"
+        isLoading={isRunning}
+        isDisabled={!isConfirmed || !isOnline}
+        onPress={deleteAccount}
+      />
+    </>
+  );
+
+  // With large text the form is taller than the space above the keyboard, so it scrolls with the rest.
   return (
-    <Screen
-      title={t('deleteAccount.title')}
-      footer={
-        <>
-          {isOnline && error && <Banner tone="danger" message={t('deleteAccount.failed')} />}
-          <TextField
-            testID="deletion-confirmation-input"
-            label={t('deleteAccount.confirmationLabel', { word })}
-            value={confirmationText}
-            onChangeText={setConfirmationText}
-            readOnly={isRunning}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          <Button
-            label={t(isRunning ? 'deleteAccount.deleting' : 'deleteAccount.submit')}
-            icon="trash-outline"
-            variant="danger"
-            isLoading={isRunning}
-            isDisabled={!isConfirmed || !isOnline}
-            onPress={deleteAccount}
-          />
-        </>
-      }
-    >
+    <Screen title={t('deleteAccount.title')} footer={!isLargeText && confirmationForm}>
       {!isOnline && <OfflineBanner message={t('deleteAccount.offline')} />}
       <DeletionSummary />
       <SubscriptionWarning />
@@ -77,6 +79,7 @@ export function DeleteAccountScreen(): ReactElement {
         onChange={setRemovesPublishedCourses}
         isDisabled={isRunning}
       />
+      {isLargeText && confirmationForm}
       <ReauthenticationSheet
         reason={needsReauthentication ? 'reauthentication_required' : null}
         onClose={() => setNeedsReauthentication(false)}

@@ -5,9 +5,7 @@ import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconTile } from '@/components/ui/IconTile';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { useHaptics } from '@/contexts/HapticsContext';
 import { useI18n } from '@/contexts/I18nContext';
@@ -15,6 +13,8 @@ import { useUserStores } from '@/contexts/StoresContext';
 import { useToast } from '@/contexts/ToastContext';
 import { accessCodeFormSchema, REDEMPTION_REFUSALS } from '@/domain/billing/accessCode';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { FieldIntroduction } from './FieldIntroduction';
 
 const ERROR_TYPES = [...REDEMPTION_REFUSALS, 'request_failed'] as const;
 
@@ -60,28 +60,28 @@ export function AccessCodeScreen({ navigation }: ScreenProps<'AccessCode'>): Rea
         />
       }
     >
-      <IconTile icon="ticket" size={64} />
-      <PageHeading title={t('paywall.code.title')} message={t('paywall.code.message')} />
-      <FormTextField
-        testID="access-code-input"
-        control={control}
-        name="code"
-        label={t('paywall.code.label')}
-        hint={t('paywall.code.hint')}
-        errorMessages={Object.fromEntries(
-          ERROR_TYPES.map((type) => [type, t(`paywall.code.errors.${type}`)]),
-        )}
-        lang="en"
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
-        returnKeyType="go"
-        submitBehavior="submit"
-        onSubmitEditing={submitForm}
-      />
-      {!isOnline && <OfflineBanner />}
+      <FieldIntroduction icon="ticket" title={t('paywall.code.title')} message={t('paywall.code.message')}>
+        <FormTextField
+          testID="access-code-input"
+          control={control}
+          name="code"
+          label={t('paywall.code.label')}
+          hint={t('paywall.code.hint')}
+          errorMessages={Object.fromEntries(
+            ERROR_TYPES.map((type) => [type, t(`paywall.code.errors.${type}`)]),
+          )}
+          lang="en"
+          autoFocus
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="ascii-capable"
+          returnKeyType="go"
+          submitBehavior="submit"
+          onSubmitEditing={submitForm}
+        />
+        {!isOnline && <OfflineBanner />}
+      </FieldIntroduction>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function LegalDocumentScreen({ route }: ScreenProps<'LegalDocument'>): Re
     <Screen
       testID="legal-document-screen"
       title={t(`welcome.legal.${route.params.document}`)}
-      subtitle={t('paywall.legal.updated', { date: formatDate(updatedOn, 'long') })}
+      subtitle={t('paywall.legal.updated', { date: formatDate(updatedOn, 'medium') })}
     >
       {locale !== lang && <Banner icon="language" message={t('paywall.legal.englishOnly')} />}
       {sections.map(({ heading, paragraphs }) => (

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useI18n } from '@/contexts/I18nContext';
 import { createGateQuestion, isCorrectGateAnswer } from '@/domain/billing/parentalGate';
 import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
+
+import { FieldIntroduction } from './FieldIntroduction';
 
 export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
   const { t } = useI18n();
@@ -38,23 +38,23 @@ export function ParentalGate({ onPass }: { onPass: () => void }): ReactElement {
       leading="close"
       footer={<Button label={t('common.continue')} isDisabled={isAnswerEmpty} onPress={submitAnswer} />}
     >
-      <IconTile icon="people" size={64} />
-      <PageHeading title={t('paywall.gate.title')} message={t('paywall.gate.message')} />
-      <Card>
-        <AppText variant="heading">{questionText}</AppText>
-        <TextField
-          testID="gate-answer"
-          label={questionText}
-          isLabelHidden
-          error={wasAnswerWrong && isAnswerEmpty ? t('paywall.gate.wrongAnswer') : undefined}
-          value={answer}
-          onChangeText={setAnswer}
-          onSubmitEditing={submitAnswer}
-          inputMode="numeric"
-          autoComplete="off"
-          maxLength={4}
-        />
-      </Card>
+      <FieldIntroduction icon="people" title={t('paywall.gate.title')} message={t('paywall.gate.message')}>
+        <Card>
+          <AppText variant="heading">{questionText}</AppText>
+          <TextField
+            testID="gate-answer"
+            label={questionText}
+            isLabelHidden
+            error={wasAnswerWrong && isAnswerEmpty ? t('paywall.gate.wrongAnswer') : undefined}
+            value={answer}
+            onChangeText={setAnswer}
+            onSubmitEditing={submitAnswer}
+            inputMode="numeric"
+            autoComplete="off"
+            maxLength={4}
+          />
+        </Card>
+      </FieldIntroduction>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { IconListItem } from '@/components/IconListItem';
 import { AppText } from '@/components/ui/AppText';
 import { WaveCard } from '@/components/ui/WaveCard';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { createAccessContext, hasCourseAccess } from '@/domain/access';
 import type { CourseMetadata } from '@/domain/course';
@@ -26,7 +27,9 @@ export function PaywallHeader({ trigger, course }: PaywallHeaderProps): ReactEle
   return (
     <WaveCard>
       <IconListItem icon="diamond">
-        <AppText variant="label">{t('paywall.productName')}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}>
+          {t('paywall.productName')}
+        </AppText>
       </IconListItem>
       <View style={styles.heading}>
         <AppText accessibilityRole="header" variant="title">

@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { DAILY_AI_REQUEST_LIMITS } from '@/domain/billing/planLimits';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const PLANS = ['free', 'premium'] as const;
 const PLAN_COLORS = { free: 'textMuted', premium: 'accent' } as const;
@@ -20,9 +21,10 @@ const FEATURES = [
 ] as const;
 
 function Cell({ plan, value }: { plan: (typeof PLANS)[number]; value: string | boolean }): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = PLAN_COLORS[plan];
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isLargeText && styles.stackedCell]}>
       {typeof value === 'boolean' ? (
         <Icon name={value ? 'checkmark' : 'remove'} size={20} color={color} />
       ) : (
@@ -41,6 +43,7 @@ function Cell({ plan, value }: { plan: (typeof PLANS)[number]; value: string | b
 
 export function PlanComparison(): ReactElement {
   const { t, formatNumber } = useI18n();
+  const isLargeText = useIsLargeText();
 
   function describeValue(value: number | boolean): string {
     if (typeof value === 'number') return formatNumber(value);
@@ -66,7 +69,7 @@ export function PlanComparison(): ReactElement {
               accessibilityLabel={t('paywall.comparison.row', { feature, ...descriptions })}
               style={styles.row}
             >
-              <AppText variant="caption" style={styles.feature}>
+              <AppText variant="caption" style={isLargeText ? styles.stackedFeature : styles.feature}>
                 {feature}
               </AppText>
               {PLANS.map((plan) => {
@@ -88,7 +91,9 @@ export function PlanComparison(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   feature: { flex: 1 },
   cell: { width: '28%', alignItems: 'center' },
+  stackedFeature: { width: '100%' },
+  stackedCell: { width: '50%' },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { loadCalendarWeeks, type StatisticsScope } from '@/data/statisticsQueries';
 import type { UserDatabase } from '@/data/userDatabase';
@@ -42,7 +43,13 @@ export function CalendarCard({ today, courseId }: StatisticsScope): ReactElement
           isDisabled={monthStart <= firstActiveDate}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <AppText accessibilityRole="header" variant="subheading" align="center" style={styles.month}>
+        <AppText
+          accessibilityRole="header"
+          variant="subheading"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+          style={styles.month}
+        >
           {monthText}
         </AppText>
         <IconButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import type { LocalDate } from '@/domain/localDate';
 import { type CalendarDay, MAX_INTENSITY } from '@/domain/statistics/calendar';
@@ -29,7 +30,14 @@ export function HeatMap({ weeks, today }: HeatMapProps): ReactElement {
     <View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weekdayOrder.map((weekdayIndex) => (
-          <AppText key={weekdayIndex} variant="small" color="textMuted" align="center" style={styles.cell}>
+          <AppText
+            key={weekdayIndex}
+            variant="small"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+            style={styles.cell}
+          >
             {formatWeekday(weekdayIndex, 'narrow')}
           </AppText>
         ))}

@@ -23,9 +23,8 @@ export function RetentionCard({ totals }: { totals: ReviewTotals }): ReactElemen
   return (
     <Card testID="retention-card" isPadded={false}>
       <ListRow
-        title={title}
+        title={isLargeText ? `${title}: ${retentionText}` : title}
         subtitle={retention === null ? t('statistics.retention.empty') : summary}
-        value={isLargeText ? retentionText : undefined}
         leading={
           !isLargeText && (
             <ProgressRing size={72} tone="success" progress={retention ?? 0} accessibilityLabel={title}>

@@ -62,7 +62,7 @@ export function DownloadControl({ course }: { course: CourseMetadata }): ReactEl
 
   return (
     <View testID={`download-state-${state}`} style={styles.control}>
-      <View style={styles.row}>
+      <View style={[styles.row, fetchAction && styles.wrappingRow]}>
         {/* The key keeps a recycled list row from announcing another course's state as a change. */}
         <DownloadStatus key={courseId} download={download} entry={entry} hasUpdate={hasUpdate} />
         <View style={styles.buttons}>
@@ -114,11 +114,11 @@ const styles = StyleSheet.create({
   control: { gap: SPACING.sm },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   fetchButton: { flexShrink: 1 },
 });

@@ -5,7 +5,14 @@ import { addVirtualAuthenticator, enterLatestCode } from '@/tests/support/browse
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 
 import { t } from './captureScreen';
-import { captureWithText, failNextCall, pressButton, pressRow, stubNextCall } from './pageActions';
+import {
+  captureWithTestId,
+  captureWithText,
+  failNextCall,
+  pressButton,
+  pressRow,
+  stubNextCall,
+} from './pageActions';
 
 test('passkeys', async ({ page, context }) => {
   await addVirtualAuthenticator(page);
@@ -24,7 +31,7 @@ test('passkeys', async ({ page, context }) => {
   await pressButton(page, 'signIn.email.sendToMe');
   await captureWithText(page, 'signIn.email.codeHint', 'accounts-passkeys-confirm-code');
   await enterLatestCode(page, email);
-  await captureWithText(page, 'passkeys.neverUsed', 'accounts-passkeys-list');
+  await captureWithTestId(page, 'remove-passkey', 'accounts-passkeys-list');
   await context.setOffline(true);
   await captureWithText(page, 'common.offline.message', 'accounts-passkeys-list-offline');
   await context.setOffline(false);

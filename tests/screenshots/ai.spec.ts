@@ -40,7 +40,7 @@ async function captureWhilePending(page, functionName, name, sendRequest) {
 
 async function captureOffline(page, name) {
   await page.context().setOffline(true);
-  await captureWithText(page, 'ai.offline.message', name);
+  await captureWithText(page, 'common.offline.title', name);
   await page.context().setOffline(false);
 }
 
@@ -105,6 +105,7 @@ test('hub, conversation and assistant', async ({ page, context }) => {
   await expect(page.getByTestId('recent-thread')).toHaveCount(2);
   await captureScreen(page, 'ai-hub');
   await captureOffline(page, 'ai-hub-offline');
+  await captureScrolledTo(page, 'ai.hub.recent', 'ai-hub-recent');
 });
 
 test('chat history while loading, after a failure and offline', async ({ page }) => {

@@ -37,6 +37,7 @@ async function openPaywall(page, courseOptions = {}) {
 test('paywall and its outcomes', async ({ page }) => {
   await openPaywall(page);
   await captureWithText(page, 'paywall.trial.action', 'paywall-locked-course');
+  await captureScrolledTo(page, 'paywall.comparison.title', 'paywall-comparison');
   await page.getByRole('button', { name: t('welcome.legal.privacy') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'paywall-terms');
   await pressButton(page, 'access.restore');

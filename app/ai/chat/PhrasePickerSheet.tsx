@@ -10,6 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import type { Sentence } from '@/domain/ai/chat';
 import { createSelectionCard, isWordSelected, selectWord, toggleWord } from '@/domain/ai/wordSelection';
@@ -70,7 +71,12 @@ export function PhrasePickerSheet({
         <SpeakerButton text={card.front} lang={lang} />
       </Card>
       <View style={styles.row}>
-        <AppText variant="captionStrong" color="textMuted" style={styles.hint}>
+        <AppText
+          variant="captionStrong"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+          style={styles.hint}
+        >
           {t('ai.words.hint')}
         </AppText>
         {target.sentences.length > 1 && (

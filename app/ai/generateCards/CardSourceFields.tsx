@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { LanguageField } from '@/components/pickers/LanguageField';
@@ -21,6 +21,7 @@ export function CardSourceFields({ control, isLanguageFixed }: CardSourceFieldsP
   const { value: sourceKind, onChange: setSourceKind } = useController({ control, name: 'sourceKind' }).field;
   const { value: lang, onChange: setLang } = useController({ control, name: 'lang' }).field;
   const { value: level, onChange: setLevel } = useController({ control, name: 'level' }).field;
+  const hasText = useWatch({ control, name: 'text' }) !== '';
 
   return (
     <>
@@ -39,6 +40,7 @@ export function CardSourceFields({ control, isLanguageFixed }: CardSourceFieldsP
         errorMessages={{
           too_long: t('courseEditor.tooLong', { limit: MAX_CARD_SOURCE_LENGTHS[sourceKind] }),
         }}
+        lang={sourceKind === 'text' && hasText ? lang : undefined}
         multiline={sourceKind === 'text'}
         style={sourceKind === 'text' && styles.textArea}
       />

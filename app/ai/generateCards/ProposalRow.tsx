@@ -44,17 +44,19 @@ export function ProposalRow({
       >
         <SelectionMark isSelected={isSelected} shape="square" />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" lang={langTo}>
+          <AppText variant="bodyStrong" lang={langTo} style={styles.text}>
             {text.front}
           </AppText>
-          <AppText lang={langFrom}>{text.back}</AppText>
+          <AppText lang={langFrom} style={styles.text}>
+            {text.back}
+          </AppText>
           {!!text.example && (
-            <AppText variant="caption" color="textMuted" lang={langTo}>
+            <AppText variant="caption" color="textMuted" lang={langTo} style={styles.text}>
               {text.example}
             </AppText>
           )}
           {!!text.note && (
-            <AppText variant="caption" color="textMuted" lang={langFrom}>
+            <AppText variant="caption" color="textMuted" lang={langFrom} style={styles.text}>
               {text.note}
             </AppText>
           )}
@@ -84,5 +86,6 @@ export function ProposalRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
 });

@@ -26,7 +26,7 @@ export function ConversationEntry(): ReactElement {
         </AppText>
         <AppText>{t(words.length > 0 ? 'ai.hub.practiceMessage' : 'ai.hub.conversationMessage')}</AppText>
         {words.length > 0 && (
-          <AppText variant="bodyStrong" lang={targetLang} numberOfLines={2}>
+          <AppText variant="bodyStrong" lang={targetLang} numberOfLines={2} style={styles.words}>
             {words.join('  ·  ')}
           </AppText>
         )}
@@ -42,4 +42,5 @@ export function ConversationEntry(): ReactElement {
 
 const styles = StyleSheet.create({
   texts: { gap: SPACING.xs },
+  words: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -31,7 +31,8 @@ export function ThreadRow({ thread }: { thread: ChatThread }): ReactElement {
         icon={isConversation ? getScenarioIcon(scenario) : 'school-outline'}
         tone={isConversation ? 'accent' : 'warning'}
         title={title}
-        subtitle={[...details, formatDate(thread.updatedAt, 'short')].join(' · ')}
+        // After text of the other direction, the date's digits would be laid out as part of that text.
+        subtitle={[formatDate(thread.updatedAt, 'short'), ...details].join(' · ')}
         numberOfLines={2}
         trailing={null}
         onPress={resumeThread}

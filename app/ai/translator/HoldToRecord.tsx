@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { DISABLED_STYLE } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
@@ -40,7 +41,12 @@ export function HoldToRecord({
         {isRecording ? (
           <RecordingTimer store={store} />
         ) : (
-          <AppText variant="captionStrong" color="textMuted" align="center">
+          <AppText
+            variant="captionStrong"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
+          >
             {t('ai.recording.hold')}
           </AppText>
         )}
