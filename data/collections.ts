@@ -31,3 +31,36 @@ export async function forEachSlice<Item>(
     processSlice(items.slice(startIndex, startIndex + sliceSize));
   }
 }
+
+/** A merge sort that yields to the event loop before each step. */
+export async function sortInSlices<Item>(
+  clock: Clock,
+  items: readonly Item[],
+  sliceSize: number,
+  compareItems: (first: Item, second: Item) => number,
+): Promise<Item[]> {
+  if (items.length <= sliceSize) return [...items].sort(compareItems);
+  const middleIndex = Math.floor(items.length / 2);
+  const sortedHalves: Item[][] = [];
+  for (const half of [items.slice(0, middleIndex), items.slice(middleIndex)]) {
+    sortedHalves.push(await sortInSlices(clock, half, sliceSize, compareItems));
+    await clock.yieldToEventLoop();
+  }
+  return mergeSortedItems(sortedHalves[0], sortedHalves[1], compareItems);
+}
+
+export function mergeSortedItems<Item>(
+  firstItems: readonly Item[],
+  secondItems: readonly Item[],
+  compareItems: (first: Item, second: Item) => number,
+): Item[] {
+  const mergedItems: Item[] = [];
+  let secondIndex = 0;
+  for (const item of firstItems) {
+    while (secondIndex < secondItems.length && compareItems(secondItems[secondIndex], item) < 0) {
+      mergedItems.push(secondItems[secondIndex++]);
+    }
+    mergedItems.push(item);
+  }
+  return mergedItems.concat(secondItems.slice(secondIndex));
+}

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from './localDate';
 
 /** `addDays` parses and formats a Date, which takes too long for every day of a streak of years. */
-function getPreviousDate(date: LocalDate): LocalDate {
+export function getPreviousDate(date: LocalDate): LocalDate {
   const day = Number(date.slice(8)) - 1;
   return day === 0 ? addDays(date, -1) : `${date.slice(0, 8)}${day < 10 ? '0' : ''}${day}`;
 }

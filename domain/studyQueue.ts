@@ -70,18 +70,18 @@ function selectNewCards(
     .map(({ card }) => card);
 }
 
+/** Oldest first. */
 export function compareDueCards(first: DueCard, second: DueCard): number {
   return first.dueAt - second.dueAt || (first.cardId < second.cardId ? -1 : 1);
 }
 
-/** Due cards, oldest first, then new cards. Each list of `newCardsByCourse` is in its course's order. */
+/** Due cards, then new cards. Each list of `newCardsByCourse` is in its course's order. */
 export function composeStudyQueue(
-  dueCards: readonly DueCard[],
+  sortedDueCards: readonly DueCard[],
   newCardsByCourse: readonly (readonly CardReference[])[],
   allowance: DailyAllowance,
 ): StudyQueueEntry[] {
-  const dueEntries = [...dueCards]
-    .sort(compareDueCards)
+  const dueEntries = sortedDueCards
     .slice(0, allowance.dueCount)
     .map(({ courseId, cardId }) => ({ courseId, cardId, isNew: false }));
   const newEntries = selectNewCards(newCardsByCourse, allowance.newCount).map((card) => ({

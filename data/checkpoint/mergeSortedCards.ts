@@ -1,3 +1,4 @@
+import { mergeSortedItems } from '@/data/collections';
 import { compareCardPositions } from '@/domain/cardOrder';
 import type { CardDocument, OwnCard } from '@/domain/sync/documents';
 
@@ -7,20 +8,8 @@ export function mergeSortedCards(
   changedCards: ReadonlyMap<string, CardDocument>,
 ): readonly OwnCard[] {
   if (changedCards.size === 0) return sortedCards;
-  const insertedCards = sortLiveCards([...changedCards.values()]);
-  const mergedCards: OwnCard[] = [];
-  let insertedCount = 0;
-  for (const card of sortedCards) {
-    if (changedCards.has(card.id)) continue;
-    while (
-      insertedCount < insertedCards.length &&
-      compareCardPositions(insertedCards[insertedCount], card) < 0
-    ) {
-      mergedCards.push(insertedCards[insertedCount++]);
-    }
-    mergedCards.push(card);
-  }
-  return mergedCards.concat(insertedCards.slice(insertedCount));
+  const unchangedCards = sortedCards.filter((card) => !changedCards.has(card.id));
+  return mergeSortedItems(unchangedCards, sortLiveCards([...changedCards.values()]), compareCardPositions);
 }
 
 export function sortLiveCards(cards: readonly CardDocument[]): OwnCard[] {

@@ -1,3 +1,4 @@
+import { sortInSlices } from '@/data/collections';
 import type { LocalState } from '@/data/LocalState';
 import type { StudyQueueOptions, UserDatabase } from '@/data/userDatabase';
 import type { CourseView } from '@/data/view/CourseView';
@@ -8,6 +9,8 @@ import { collectScheduledCards, listUnlockedCourseViews } from './progressQuerie
 import { getStudyDay, type StudyDay } from './studyDay';
 
 type StudyQueueQueries = Pick<UserDatabase, 'buildStudyQueue' | 'findFirstDueCard'>;
+
+const CARDS_PER_SLICE = 3000;
 
 interface QueueScope extends StudyDay {
   readonly now: number;
@@ -59,7 +62,8 @@ export function createStudyQueueQueries(state: LocalState): StudyQueueQueries {
           newCardsByCourse.push(await listNewCards(courseView, allowance.newCount));
           await clock.yieldToEventLoop();
         }
-        return composeStudyQueue(dueCards, newCardsByCourse, allowance);
+        const sortedDueCards = await sortInSlices(clock, dueCards, CARDS_PER_SLICE, compareDueCards);
+        return composeStudyQueue(sortedDueCards, newCardsByCourse, allowance);
       }),
 
     findFirstDueCard: (options) =>

@@ -1,5 +1,5 @@
-import { countDaysBetween, type LocalDate } from '@/domain/localDate';
-import { getStreakLength } from '@/domain/streak';
+import type { LocalDate } from '@/domain/localDate';
+import { getPreviousDate, getStreakLength } from '@/domain/streak';
 
 interface StreakSummary {
   readonly currentLength: number;
@@ -12,7 +12,7 @@ export function summarizeStreaks(activeDates: ReadonlySet<LocalDate>, today: Loc
   let longestLength = currentLength;
   let length = 0;
   dates.forEach((date, index) => {
-    length = index > 0 && countDaysBetween(dates[index - 1], date) === 1 ? length + 1 : 1;
+    length = dates[index - 1] === getPreviousDate(date) ? length + 1 : 1;
     longestLength = Math.max(longestLength, length);
   });
   return { currentLength, longestLength };

@@ -27,19 +27,22 @@ test('added, edited, moved and deleted cards survive a restart', async () => {
   expect(restarted.getSnapshot().courses).toMatchObject([{ kind: 'own', title: 'Kitchen', cardCount: 3 }]);
 });
 
-test('invalid text is refused and queues nothing', async () => {
+test.each([
+  [
+    'a title of 81 characters',
+    (database) => database.createCourse({ ...COURSE_FIELDS, title: 'a'.repeat(81) }),
+  ],
+  [
+    'a front of 501 characters',
+    (database, card) => database.addCard(card.courseId, { front: 'a'.repeat(501), back: 'b' }),
+  ],
+  ['a blank back', (database, card) => database.updateCard(card, { back: ' ' })],
+])('%s is refused and queues nothing', async (_name, makeChange) => {
   const { database } = await openLocalDevice();
-  const { courseId, cards } = await addCourse(database, 1);
+  const { cards } = await addCourse(database, 1);
   await database.sync();
-  const refusal = { code: 'invalid_input' };
 
-  await expect(database.createCourse({ ...COURSE_FIELDS, title: 'a'.repeat(81) })).rejects.toMatchObject(
-    refusal,
-  );
-  await expect(database.addCard(courseId, { front: 'a'.repeat(501), back: 'b' })).rejects.toMatchObject(
-    refusal,
-  );
-  await expect(database.updateCard(cards[0], { back: ' ' })).rejects.toMatchObject(refusal);
+  await expect(makeChange(database, cards[0])).rejects.toMatchObject({ code: 'invalid_input' });
   expect(database.getSnapshot().syncStatus.queuedCount).toBe(0);
 });
 
