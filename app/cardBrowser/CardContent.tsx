@@ -8,6 +8,7 @@ import { Card as CardFrame } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SPACING } from '@/constants/layout';
 import type { Card } from '@/domain/card';
+import { isBackRedundant } from '@/domain/cardDisplay';
 import { getSpokenFront } from '@/domain/catalog/spokenText';
 import type { UserCourse } from '@/domain/course';
 import { useCardMedia } from '@/hooks/useCardMedia';
@@ -17,7 +18,7 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
   const { langTo, langFrom } = course;
 
   return (
-    <CardFrame>
+    <CardFrame style={styles.frame}>
       <View style={styles.frontRow}>
         <View style={styles.front}>
           <AppText selectable variant="subheading" lang={langTo}>
@@ -27,7 +28,7 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
         </View>
         <SpeakerButton text={getSpokenFront(card, course)} lang={langTo} uri={media?.audioUri} />
       </View>
-      {card.back !== card.front && (
+      {!isBackRedundant(card, course) && (
         <>
           <Divider />
           <AppText selectable lang={langFrom}>
@@ -50,6 +51,7 @@ export function CardContent({ card, course }: { card: Card; course: UserCourse }
 }
 
 const styles = StyleSheet.create({
-  frontRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  frame: { alignItems: 'flex-start' },
+  frontRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   front: { flex: 1, alignItems: 'flex-start' },
 });

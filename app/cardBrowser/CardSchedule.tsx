@@ -24,7 +24,9 @@ export function CardSchedule({ reviewItem }: { reviewItem: ReviewItem | null }):
     return (
       <View accessible accessibilityLabel={`${label}: ${value}`} style={styles.field}>
         <AppText color="textMuted">{label}</AppText>
-        <AppText variant="bodyStrong">{value}</AppText>
+        <View style={styles.value}>
+          <AppText variant="bodyStrong">{value}</AppText>
+        </View>
       </View>
     );
   }
@@ -56,5 +58,6 @@ export function CardSchedule({ reviewItem }: { reviewItem: ReviewItem | null }):
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  field: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  field: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  value: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -10,6 +10,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { isBackRedundant } from '@/domain/cardDisplay';
 import type { CatalogEntry } from '@/domain/catalog/catalogEntry';
 import { getPreviewImagesContract } from '@/domain/catalog/courseCards';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
@@ -50,7 +51,7 @@ export function CoursePreview({ entry }: { entry: CatalogEntry }): ReactElement 
                 {front}
               </AppText>
               <PhoneticReading variant="caption" text={phoneticReading} style={styles.text} />
-              {(back !== front || langFrom !== langTo) && (
+              {!isBackRedundant({ front, back }, { langFrom, langTo }) && (
                 <AppText variant="caption" color="textMuted" lang={langFrom} style={styles.text}>
                   {back}
                 </AppText>

@@ -36,7 +36,7 @@ export function CourseOverview({ course, onReorder }: CourseOverviewProps): Reac
       <Card>
         <CourseProgressSummary course={course} counts={counts} title={getLanguagePairText(course)} />
         {course.description !== '' && (
-          <AppText variant="caption" color="textMuted" numberOfLines={4}>
+          <AppText variant="caption" color="textMuted" lang={course.langFrom} numberOfLines={4}>
             {course.description}
           </AppText>
         )}

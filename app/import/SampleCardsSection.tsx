@@ -44,9 +44,11 @@ export function SampleCardsSection({
         </View>
         {cards.slice(0, SAMPLE_CARD_COUNT).map(({ sourceKey, front, back, example, note }) => (
           <View key={sourceKey} accessible style={rowStyle}>
-            <AppText variant="bodyStrong" lang={langTo} numberOfLines={3} style={cellStyle}>
-              {front}
-            </AppText>
+            <View style={cellStyle}>
+              <AppText variant="bodyStrong" lang={langTo} numberOfLines={3}>
+                {front}
+              </AppText>
+            </View>
             <View style={cellStyle}>
               <AppText lang={langFrom} numberOfLines={3}>
                 {back}
@@ -67,5 +69,5 @@ export function SampleCardsSection({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  cell: { flex: 1 },
+  cell: { flex: 1, alignItems: 'flex-start' },
 });

@@ -69,6 +69,9 @@ export function CardPage({ studyCard }: { studyCard: StudyCard }): ReactElement 
   return (
     <StudyPage
       title={course.title}
+      titleLang={course.langFrom}
+      // A second line would move the card when the course changes or the undo button appears.
+      maxTitleLineCount={1}
       subtitle={t('study.position', { position, total })}
       actions={
         <IconButton

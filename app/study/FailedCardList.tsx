@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useI18n } from '@/contexts/I18nContext';
+import { isBackRedundant } from '@/domain/cardDisplay';
 import type { SessionTotals } from '@/domain/studySession/sessionTotals';
 import { useUserData } from '@/hooks/useUserData';
 
@@ -24,7 +25,7 @@ export function FailedCardList({ totals }: { totals: SessionTotals }): ReactElem
               key={id}
               title={front}
               titleLang={course?.langTo}
-              subtitle={back === front ? undefined : back}
+              subtitle={course && isBackRedundant({ front, back }, course) ? undefined : back}
               subtitleLang={course?.langFrom}
               numberOfLines={2}
             />

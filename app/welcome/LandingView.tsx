@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
   introduction: { width: '100%', maxWidth: 320, gap: SPACING.md },
 });

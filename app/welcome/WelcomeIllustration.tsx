@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +11,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles, ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 
 const WIDTH = 288;
+const CARD_AREA_HEIGHT = 248;
 
 const GREETING_CARDS = [
   { text: 'Bonjour', lang: 'fr', tone: 'info', translateX: -60, translateY: 4, rotate: '-9deg' },
@@ -21,10 +23,14 @@ const GREETING_CARDS = [
 const INTERVAL_PATH = 'M8 52Q22 28 36 52Q63 12 90 52Q130 -4 170 52Q225 -24 280 52';
 const REVIEW_POSITIONS = [8, 36, 90, 170, 280];
 
+/** In a shorter window the arcs would push the tagline below the buttons. */
+const MIN_WINDOW_HEIGHT_FOR_ARCS = 800;
+
 export function WelcomeIllustration(): ReactElement {
   const { colors } = useTheme();
   const { getLanguageName } = useI18n();
   const styles = useStyles();
+  const hasIntervalArcs = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ARCS;
 
   return (
     <View aria-hidden style={styles.illustration}>
@@ -50,27 +56,29 @@ export function WelcomeIllustration(): ReactElement {
           </Entrance>
         ))}
       </ThemeProvider>
-      <Entrance index={GREETING_CARDS.length}>
-        <Svg width={WIDTH} height={60}>
-          <Path
-            d={INTERVAL_PATH}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2}
-            strokeDasharray="1 6"
-            strokeLinecap="round"
-          />
-          {REVIEW_POSITIONS.map((position) => (
-            <Circle key={position} cx={position} cy={52} r={5} fill={colors.accent} />
-          ))}
-        </Svg>
-      </Entrance>
+      {hasIntervalArcs && (
+        <Entrance index={GREETING_CARDS.length}>
+          <Svg width={WIDTH} height={60}>
+            <Path
+              d={INTERVAL_PATH}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={2}
+              strokeDasharray="1 6"
+              strokeLinecap="round"
+            />
+            {REVIEW_POSITIONS.map((position) => (
+              <Circle key={position} cx={position} cy={52} r={5} fill={colors.accent} />
+            ))}
+          </Svg>
+        </Entrance>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  illustration: { width: WIDTH, height: 308, alignItems: 'center', justifyContent: 'flex-end' },
+  illustration: { width: WIDTH, alignItems: 'center', paddingTop: CARD_AREA_HEIGHT },
   cardAnchor: { position: 'absolute', top: 0 },
   card: {
     alignItems: 'center',

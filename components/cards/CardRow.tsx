@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { Card } from '@/domain/card';
+import { isBackRedundant } from '@/domain/cardDisplay';
 import type { UserCourse } from '@/domain/course';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+
+const MIN_TEXT_WIDTH = 92;
 
 type CardRowProps = Omit<TouchableProps, 'children' | 'style'> & {
   card: Card;
@@ -30,13 +33,14 @@ export function CardRow({
   ...touchableProps
 }: CardRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.frame, isHighlighted && styles.highlighted]}>
       <Touchable testID="card-row" {...touchableProps} style={styles.pressableArea}>
         {leading}
         <View style={styles.content}>
-          <View style={styles.sides}>
+          <View style={[styles.sides, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText
               testID="card-row-front"
               variant="bodyStrong"
@@ -46,7 +50,7 @@ export function CardRow({
             >
               {card.front}
             </AppText>
-            {card.back !== card.front && (
+            {!isBackRedundant(card, course) && (
               <AppText
                 variant="caption"
                 color="textMuted"
@@ -87,7 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  sides: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', alignItems: 'flex-start' },
+  sides: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   side: { maxWidth: '100%' },
   action: { marginStart: -SPACING.sm, marginEnd: SPACING.xs },
 }));

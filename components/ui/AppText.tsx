@@ -17,7 +17,7 @@ export type AppTextProps = TextProps & {
 };
 
 // Android aligns text by `direction` and iOS by `writingDirection`. Letter spacing breaks Arabic joining.
-const DIRECTION_STYLES: Record<TextDirection, TextStyle> = {
+export const DIRECTION_STYLES: Record<TextDirection, TextStyle> = {
   ltr: { direction: 'ltr', writingDirection: 'ltr' },
   rtl: { direction: 'rtl', writingDirection: 'rtl', letterSpacing: 0 },
 };

@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 export type ScreenHeaderProps = {
   title?: string;
   titleLang?: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** The navigation button before the title. Without one the title is large. */
   leading?: 'back' | 'close' | 'none';
@@ -21,6 +22,7 @@ export type ScreenHeaderProps = {
 export function ScreenHeader({
   title,
   titleLang,
+  maxTitleLineCount = 2,
   subtitle,
   leading = 'none',
   onLeadingPress,
@@ -45,7 +47,7 @@ export function ScreenHeader({
             accessibilityRole="header"
             variant={isLarge ? 'title' : 'subheading'}
             lang={titleLang}
-            numberOfLines={2}
+            numberOfLines={maxTitleLineCount}
             maxFontSizeMultiplier={MAX_FONT_SCALE.constrained}
             style={styles.title}
           >

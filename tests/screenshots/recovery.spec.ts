@@ -8,10 +8,6 @@ import { t } from './captureScreen';
 import { injectFault } from './injectFault';
 import { captureWithText, openTab, pressButton, pressRow } from './pageActions';
 
-function failStorageReads(page) {
-  return injectFault(page, 'Storage.prototype.getItem', 'EIO');
-}
-
 test('a screen that throws while rendering', async ({ page }) => {
   await openSignedInApp(page);
   // The import screen rounds its size limits as it renders.
@@ -27,7 +23,7 @@ test('a screen that throws while rendering', async ({ page }) => {
 test('local data that cannot be opened', async ({ page }) => {
   const [{ email }] = await Promise.all([createOnboardedUser(createTestDevice()), openApp(page)]);
   await expect(page.getByTestId('welcome-screen')).toBeVisible();
-  const removeFault = await failStorageReads(page);
+  const removeFault = await injectFault(page, 'Storage.prototype.getItem', 'EIO');
   await signIn(page, email);
   await captureWithText(page, 'shell.openFailed.title', 'recovery-open-failed');
 
@@ -44,7 +40,7 @@ test('cards that cannot be read', async ({ page }) => {
   // The reload empties the in-memory cache of cards.
   await page.reload();
   await expect(page.getByText(t('sync.synced'))).toBeAttached();
-  await failStorageReads(page);
+  await injectFault(page, 'CacheStorage.prototype.match', 'EIO');
 
   await pressButton(page, 'home.review.start');
   await captureWithText(page, 'study.loadFailed.title', 'study-load-failed');

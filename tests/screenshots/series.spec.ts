@@ -14,7 +14,7 @@ import { server } from '@/tests/support/server';
 import { captureScreen, t } from './captureScreen';
 import { captureWithText, pressButton } from './pageActions';
 
-/** One publisher course of each series. The Japanese and Arabic cards have a phonetic reading. */
+/** One publisher course of each series. The Chinese and Arabic cards have a phonetic reading. */
 const MANIFEST_FIELDS_BY_SERIES = {
   comprehensive: { langFrom: 'en', langTo: 'ja' },
   intensive: { langFrom: 'en', langTo: 'de' },

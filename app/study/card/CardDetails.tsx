@@ -47,6 +47,6 @@ export function CardDetails({ studyCard: { card, course } }: { studyCard: StudyC
 const useStyles = createThemedStyles(({ colors }) => ({
   details: { gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.sm, backgroundColor: colors.surface },
   exampleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  section: { gap: 2 },
+  section: { alignItems: 'flex-start', gap: 2 },
   fill: { flex: 1 },
 }));

@@ -13,7 +13,7 @@ const MAX_CENTERED_LENGTH = 140;
 /** Largest first. */
 const TEXT_SIZES = [
   { variant: 'display', maxLength: 24 },
-  { variant: 'title', maxLength: 60 },
+  { variant: 'title', maxLength: 44 },
   { variant: 'heading', maxLength: MAX_CENTERED_LENGTH },
 ] as const;
 const COMPACT_TEXT_SIZES = [{ variant: 'heading', maxLength: 50 }] as const;
@@ -62,6 +62,7 @@ export type SideAppearance = {
 export function CardSideText({
   text,
   lang,
+  instruction,
   phoneticReading,
   isCompact = false,
   isAnswer = false,
@@ -80,6 +81,17 @@ export function CardSideText({
 
   return (
     <View style={styles.side}>
+      {!!instruction && (
+        <AppText
+          lang={lang}
+          variant="captionStrong"
+          color="textMuted"
+          align={align}
+          style={styles.instruction}
+        >
+          {instruction}
+        </AppText>
+      )}
       <AppText
         testID={testID}
         lang={lang}
@@ -97,4 +109,5 @@ export function CardSideText({
 
 const styles = StyleSheet.create({
   side: { gap: SPACING.xs },
+  instruction: { marginBottom: SPACING.xs },
 });

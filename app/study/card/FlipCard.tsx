@@ -6,6 +6,7 @@ import { useStudyActions, useStudyState } from '@/app/study/StudyStoreContext';
 import { AnimatedView } from '@/components/ui/AnimatedView';
 import { Divider } from '@/components/ui/Divider';
 import { useI18n } from '@/contexts/I18nContext';
+import { isBackRedundant } from '@/domain/cardDisplay';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StudyCard } from '@/stores/study/studyState';
 import { TRANSITION_MS } from '@/stores/study/studyStore';
@@ -36,8 +37,7 @@ export function FlipCard({ studyCard, media, onAnswerLayout }: FlipCardProps): R
   const isFlipping = useStudyState((state) => state.isAnswerShown && state.isTransitioning);
   const { card, course, kind } = studyCard;
   const isImageCard = course.cardKind === 'image';
-  // In an image course that needs no native language, the back can repeat the front.
-  const backText = isImageCard && card.back === card.front ? null : card.back;
+  const backText = isImageCard && isBackRedundant(card, course) ? null : card.back;
   const isFrontPrompt = isFrontThePrompt(studyCard);
   useAnnouncement(isFrontPrompt === isAnswerShown ? (backText ?? t('study.image.question')) : card.front);
 

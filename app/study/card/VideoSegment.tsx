@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useStudyActions, useStudyState } from '@/app/study/StudyStoreContext';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
 import { useI18n } from '@/contexts/I18nContext';
@@ -24,26 +25,34 @@ export function VideoSegment({ uri, onError }: VideoSegmentProps): ReactElement 
 
   return (
     <>
-      <View
-        accessible
-        accessibilityRole="image"
-        accessibilityLabel={t('study.video.label')}
-        style={styles.frame}
-      >
-        {/* Android's default SurfaceView ignores the card's rounded corners and its swipe transform. */}
-        <VideoView
-          player={player}
-          surfaceType="textureView"
-          nativeControls={false}
-          allowsVideoFrameAnalysis={false}
-          playsInline
-          contentFit="contain"
-          style={styles.video}
+      <View>
+        <View
+          accessible
+          accessibilityRole="image"
+          accessibilityLabel={t('study.video.label')}
+          style={styles.frame}
+        >
+          {/* Android's default SurfaceView ignores the card's rounded corners and its swipe transform. */}
+          <VideoView
+            player={player}
+            surfaceType="textureView"
+            nativeControls={false}
+            allowsVideoFrameAnalysis={false}
+            playsInline
+            contentFit="contain"
+            style={styles.video}
+          />
+          {isLoading && <ActivityIndicator color={DARK_THEME.colors.text} style={StyleSheet.absoluteFill} />}
+        </View>
+        <IconButton
+          icon="refresh"
+          variant="filled"
+          accessibilityLabel={t('study.video.replay')}
+          onPress={replaySegment}
+          style={styles.replayButton}
         />
-        {isLoading && <ActivityIndicator color={DARK_THEME.colors.text} style={StyleSheet.absoluteFill} />}
       </View>
       <View style={styles.controls}>
-        <Chip label={t('study.video.replay')} icon="refresh" onPress={replaySegment} />
         <Chip
           label={t('study.video.slow')}
           icon={isSlow ? 'checkmark' : 'speedometer-outline'}
@@ -64,6 +73,7 @@ export function VideoSegment({ uri, onError }: VideoSegmentProps): ReactElement 
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 16 / 9, backgroundColor: DARK_THEME.colors.background },
   video: { position: 'absolute', width: '100%', height: '100%' },
+  replayButton: { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

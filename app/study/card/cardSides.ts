@@ -1,12 +1,13 @@
+import { splitInstruction } from '@/domain/cardDisplay';
 import { hasGap } from '@/domain/catalog/media';
 import { getSpokenFront } from '@/domain/catalog/spokenText';
 import type { Sound } from '@/stores/playbackStore';
 import type { StudyCard } from '@/stores/study/studyState';
 
-export type CardSide = { text: string; lang: string; phoneticReading?: string };
+export type CardSide = { text: string; lang: string; instruction?: string; phoneticReading?: string };
 
 export function getFrontSide({ card, course }: StudyCard): CardSide {
-  return { text: card.front, lang: course.langTo, phoneticReading: card.phoneticReading };
+  return { ...splitInstruction(card.front), lang: course.langTo, phoneticReading: card.phoneticReading };
 }
 
 export function getBackSide({ card, course }: StudyCard): CardSide {
