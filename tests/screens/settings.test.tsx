@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
-import { dispatchEvent, pressButton, pressControl } from '@/tests/support/app/controls';
+import { dispatchEvent, pressButton, pressControl, waitForSheetToClose } from '@/tests/support/app/controls';
 import { launchSignedInApp, restartApp, setAppState, setOnline } from '@/tests/support/app/launchApp';
 import { waitForRequests } from '@/tests/support/app/requests';
 import { readServerDocument } from '@/tests/support/app/serverData';
@@ -116,6 +116,7 @@ describe('sign-out with an unsynced change', () => {
   async function changeLevelAndSignOut() {
     await pressButton(/^Level/);
     await pressControl('radio', /^Advanced/);
+    await waitForSheetToClose();
     await pressButton('Sign out');
   }
 

@@ -9,7 +9,7 @@ const SERIES_BY_CARD_KIND = { text: 'comprehensive', image: 'picture', kids: 'ki
 /** One second of FFmpeg's test pattern with a tone. */
 export const TEST_VIDEO = readFileSync(path.join(__dirname, 'fixtures/testPattern.mp4'));
 
-export function renderTestImage(cardNumber) {
+function renderTestImage(cardNumber) {
   const circle = `<circle cx="48" cy="48" r="40" fill="hsl(${(cardNumber * 47) % 360}, 70%, 50%)"/>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96">${circle}</svg>`;
   return new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng();
