@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useI18n } from '@/contexts/I18nContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -119,7 +120,12 @@ function ReportFormSheet({ target, isVisible, onClose }: ReportFormSheetProps): 
         label={t('reports.comment')}
         hint={t(kind === 'ai_reply' ? 'reports.replyHint' : 'reports.courseHint')}
         errorMessages={{ required: t('reports.commentRequired') }}
+        style={styles.comment}
       />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  comment: { minHeight: 88 },
+});

@@ -7,7 +7,7 @@ import { enableFakeStorePanel, pressFakeStoreControl } from '@/tests/support/bro
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 
 import { captureScreen, t } from './captureScreen';
-import { captureWithText, pressButton } from './pageActions';
+import { captureScrolledTo, captureWithText, pressButton } from './pageActions';
 
 const SUBSCRIPTION = { kind: 'subscription', platform: 'ios' };
 const ACCESS_STATES = {
