@@ -20,6 +20,7 @@ export function LegalLinks(): ReactElement {
           variant="ghost"
           size="compact"
           onPress={() => navigation.navigate('LegalDocument', { document })}
+          style={styles.link}
         />
       ))}
     </View>
@@ -28,4 +29,5 @@ export function LegalLinks(): ReactElement {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { maxWidth: '100%' },
 });
