@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/contexts/I18nContext';
 import type { CardWithReviewItem } from '@/data/userDatabase';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import type { CardSelection } from './useCardSelection';
 
@@ -12,6 +14,7 @@ type SelectButtonProps = { selection: CardSelection; matches: readonly CardWithR
 /** Starts selection mode, and then selects or deselects all of `matches`. */
 export function SelectButton({ selection, matches }: SelectButtonProps): ReactElement {
   const { t } = useI18n();
+  const isLargeText = useIsLargeText();
   const { selectedIds, startSelection, setCardsSelected } = selection;
   const areAllSelected = matches.every(({ card }) => selectedIds?.has(card.id));
   const action = selectedIds
@@ -21,6 +24,12 @@ export function SelectButton({ selection, matches }: SelectButtonProps): ReactEl
       }
     : { label: t('cardBrowser.select'), onPress: startSelection };
 
+  if (isLargeText) {
+    const icon = selectedIds ? 'checkmark-done' : 'checkbox-outline';
+    return (
+      <IconButton icon={icon} variant="tinted" accessibilityLabel={action.label} onPress={action.onPress} />
+    );
+  }
   return <Button {...action} variant="ghost" size="compact" style={styles.button} />;
 }
 

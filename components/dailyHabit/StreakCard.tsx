@@ -9,11 +9,13 @@ import { WeekdayDots } from './WeekdayDots';
 import { SPACING } from '@/constants/layout';
 import { useI18n } from '@/contexts/I18nContext';
 import { getStreakLength } from '@/domain/streak';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUserData } from '@/hooks/useUserData';
 
 export function StreakCard(): ReactElement {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const activeDates = useUserData((state) => state.activeDates);
   const today = useUserData((state) => state.overview.today.date);
   const streakLength = useMemo(() => getStreakLength(activeDates, today), [activeDates, today]);
@@ -31,7 +33,7 @@ export function StreakCard(): ReactElement {
       onPress={() => navigation.navigate('Statistics')}
     >
       <View style={styles.summary}>
-        <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={34} color="streak" />
+        {!isLargeText && <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={34} color="streak" />}
         <View style={styles.labels}>
           <AppText variant="subheading">
             {hasStreak ? t('home.streak.length', { count: streakLength }) : t('home.streak.none')}

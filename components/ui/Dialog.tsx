@@ -8,6 +8,7 @@ import { useI18n } from '@/contexts/I18nContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AnimatedView } from './AnimatedView';
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useI18n();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const cancelDialog = (): void => onResult(false);
   useHardwareBack(cancelDialog);
 
@@ -39,8 +41,10 @@ export function Dialog({
     <View onAccessibilityEscape={cancelDialog} style={styles.overlay}>
       <Scrim onPress={cancelDialog} />
       <AnimatedView role="alertdialog" animation="zoomIn" durationMs={DURATION_MS.fast} style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
-          {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />}
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.summary}>
+          {icon && !isLargeText && (
+            <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />
+          )}
           <AppText accessibilityRole="header" variant="subheading" align="center">
             {title}
           </AppText>

@@ -6,6 +6,7 @@ import { TONE_ICONS } from '@/constants/icons';
 import { CONTENT_COLUMN, CONTROL_HEIGHT, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import type { ToastOptions } from '@/contexts/ToastContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AnimatedView } from './AnimatedView';
 import { AppText } from './AppText';
@@ -21,6 +22,7 @@ const BOTTOM_OFFSET = 88;
 export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   function handleActionPress(): void {
@@ -31,8 +33,8 @@ export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps)
   return (
     <KeyboardInsetView bottomInset={insets.bottom} style={[styles.overlay, !action && styles.nonInteractive]}>
       <View style={[CONTENT_COLUMN, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <AnimatedView animation="riseIn" style={styles.toast}>
-          <Icon name={TONE_ICONS[tone]} tint={tones[tone].foreground} />
+        <AnimatedView animation="riseIn" style={[styles.toast, !isLargeText && styles.row]}>
+          {!isLargeText && <Icon name={TONE_ICONS[tone]} tint={tones[tone].foreground} />}
           <AppText accessibilityRole="alert" variant="captionStrong" style={styles.message}>
             {message}
           </AppText>
@@ -42,7 +44,7 @@ export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps)
               variant="ghost"
               size="compact"
               onPress={handleActionPress}
-              style={styles.action}
+              style={isLargeText ? styles.stackedAction : styles.action}
             />
           )}
         </AnimatedView>
@@ -60,10 +62,8 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     pointerEvents: 'box-none',
   },
   nonInteractive: { pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
@@ -72,6 +72,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceRaised : colors.card,
     boxShadow: shadows.medium,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  stackedAction: { alignSelf: 'flex-end' },
   action: { maxWidth: '45%', paddingHorizontal: SPACING.xs },
 }));
