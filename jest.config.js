@@ -15,6 +15,7 @@ const nodeProject = {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1200MB',
   projects: [
     {
       ...nodeProject,

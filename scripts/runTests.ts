@@ -15,9 +15,7 @@ import { runWithTemporaryBackend } from '@/dev/launcher/runWithBackend';
 const [suite, ...runnerArguments] = process.argv.slice(2);
 
 function runJest(): Promise<void> {
-  // A worker needs under 600 MB. With the default limit it accumulates 2 GB of garbage and is slow to exit.
-  const nodeOptions = `${process.env.NODE_OPTIONS ?? ''} --max-old-space-size=1536`;
-  return runCommand('jest', runnerArguments, { env: { ...process.env, NODE_OPTIONS: nodeOptions } });
+  return runCommand('jest', runnerArguments);
 }
 
 async function runPlaywright(configPath: string, previewPort: number): Promise<void> {

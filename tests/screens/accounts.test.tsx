@@ -120,6 +120,21 @@ describe('passkeys', () => {
     expect(await screen.findByText(/^This phone has no passkey/)).toBeOnTheScreen();
   });
 
+  test('the code entry stays open through a lost connection', async () => {
+    const { device, email } = await launchSignedInApp();
+    await openFromProfile('Passkeys');
+    await pressButton('Add a passkey');
+    await pressButton('Email me a code');
+    await screen.findByTestId('code-input');
+
+    await setOnline(device, false);
+    await waitForRequests();
+    await setOnline(device, true);
+    await enterLatestCode(email);
+
+    expect(await screen.findByText('Test phone')).toBeOnTheScreen();
+  });
+
   test('one is added after the e-mail address is confirmed, and then removed', async () => {
     const { email, userId } = await launchSignedInApp();
     const countPasskeys = async () =>

@@ -170,6 +170,18 @@ describe('after a turn of a conversation', () => {
     expect(screen.getByText(/What do you want to drink\?/)).toBeOnTheScreen();
   });
 
+  test('a resumed thread whose messages fail to load can be retried', async () => {
+    const { device } = await completeTurn();
+    await pressButton('Back');
+    jest.spyOn(device.aiHistory, 'listMessages').mockRejectedValueOnce(new Error('Simulated read failure'));
+
+    await pressButton(/^At a café/);
+    await screen.findByText('Couldn’t load your history.');
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('ai-reply')).toBeOnTheScreen();
+  });
+
   test('the thread can be deleted', async () => {
     const { userId } = await completeTurn();
     await pressButton('Delete chat');

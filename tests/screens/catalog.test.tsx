@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { getPublishedCourseId } from '@/domain/catalog/catalogIds';
 import { DAY_MS } from '@/domain/localDate';
@@ -114,6 +114,31 @@ test('a language without courses offers AI cards', async () => {
   await openTab('Catalog');
 
   expect(await screen.findByRole('button', { name: 'Make cards with AI' })).toBeOnTheScreen();
+});
+
+test('clearing the filters keeps the languages while another filter is set', async () => {
+  await launchSignedInApp({ profile: { targetLang: 'mn' } });
+  await openTab('Catalog');
+
+  await pressButton('Kids');
+  await screen.findByText('No courses found');
+  await pressButton('Clear filters');
+
+  expect(screen.getByRole('button', { name: 'Kids' })).not.toBeSelected();
+  expect(screen.getByRole('button', { name: 'Learn: Mongolian' })).toBeSelected();
+});
+
+test('a screen reader is told the changes of a download, and not its initial state', async () => {
+  const { title } = await importTestCourse({ ...LANGUAGES, title: createUniqueTitle(), cardCount: 1 });
+  const { device } = await launchSignedInApp({ profile: PROFILE });
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await openCourseDetail(device, title);
+
+  await pressButton(`Download: ${title}`);
+  await screen.findByText('Available offline');
+
+  expect(announce).toHaveBeenLastCalledWith('Available offline');
+  expect(announce).not.toHaveBeenCalledWith('Not downloaded');
 });
 
 test('offline, the catalog shows its banner and disables its filters', async () => {

@@ -192,6 +192,13 @@ describe('a backlog plan', () => {
     expect(screen.getByLabelText('New cards: 1')).toBeVisible();
   });
 
+  test('is shown again after Back from the choice of pace', async () => {
+    await startPlan();
+    for (const name of ['View plan', 'Change the pace', 'Back']) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: 'End the plan' })).toBeVisible();
+  });
+
   test('that is finished early offers to bring back new cards', async () => {
     await launchSignedInApp({
       time: MONDAY_MORNING,

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@/domain/localDate';
-import { createDevice, createWords, openDownloads, settleTasks } from '@/tests/support/downloadsFixture';
+import { createDevice, createWords, openDownloads } from '@/tests/support/downloadsFixture';
+import { flushPromises } from '@/tests/support/flushPromises';
 
 let app;
 
@@ -9,13 +10,13 @@ beforeEach(async () => {
 
 async function startCourse(words, fields) {
   await app.actions.startCourse(app.catalog.publishWords(words, fields));
-  await settleTasks();
+  await flushPromises();
 }
 
 async function syncAfter(elapsedMs) {
   app.clock.advanceTime(elapsedMs);
   await app.database.sync();
-  await settleTasks();
+  await flushPromises();
 }
 
 async function resolveAudioUri(cardId) {
@@ -61,7 +62,7 @@ describe('the text of a started course', () => {
 
     app.catalog.beforePageResponse = () => undefined;
     app.network.setOnline(true);
-    await settleTasks();
+    await flushPromises();
 
     expect(app.getCourse().storedCardCount).toBe(250);
     expect(app.catalog.pageRequests.map(({ pageIndex }) => pageIndex)).toEqual([0, 1, 1]);

@@ -1,5 +1,6 @@
 import { MAX_PARALLEL_DOWNLOADS, RESERVED_FREE_BYTES } from '@/data/downloads/downloadMedia';
-import { createDevice, createWords, openDownloads, settleTasks } from '@/tests/support/downloadsFixture';
+import { createDevice, createWords, openDownloads } from '@/tests/support/downloadsFixture';
+import { flushPromises } from '@/tests/support/flushPromises';
 
 let app;
 let course;
@@ -12,7 +13,7 @@ beforeEach(async () => {
 async function startStalledDownload(stalledFileName) {
   app.fileStorage.stallFile(stalledFileName);
   void app.actions.downloadCourse(course);
-  await settleTasks();
+  await flushPromises();
 }
 
 describe('a first download', () => {
@@ -38,14 +39,14 @@ describe('a first download', () => {
   test('runs a limited number of transfers in parallel', async () => {
     app.fileStorage.beforeTransfer = () => new Promise(() => undefined);
     void app.actions.downloadCourse(app.catalog.publishWords(createWords(50)));
-    await settleTasks();
+    await flushPromises();
 
     expect(app.fileStorage.requestedFileNames).toHaveLength(MAX_PARALLEL_DOWNLOADS);
   });
 
   test('requested twice fetches the text and each file once', async () => {
     await Promise.all([app.actions.downloadCourse(course), app.actions.downloadCourse(course)]);
-    await settleTasks();
+    await flushPromises();
 
     expect(app.catalog.pageRequests).toHaveLength(1);
     expect(app.fileStorage.requestedFileNames).toHaveLength(4);
@@ -107,7 +108,7 @@ describe('a first download', () => {
   test('can be cancelled while the server does not answer', async () => {
     app.catalog.beforePageResponse = () => new Promise(() => undefined);
     void app.actions.downloadCourse(course);
-    await settleTasks();
+    await flushPromises();
 
     await app.actions.cancelDownload(course.id);
 
@@ -170,7 +171,7 @@ describe('a downloaded course', () => {
     await otherApp.database.sync();
 
     await app.database.sync();
-    await settleTasks();
+    await flushPromises();
 
     expect(app.fileStorage.listMediaFileNames()).toEqual([]);
   });
@@ -179,7 +180,7 @@ describe('a downloaded course', () => {
     beforeEach(async () => {
       course = app.catalog.publishWords(['bee', 'dog', 'elk']);
       await app.actions.refreshEntry(course.id);
-      await settleTasks();
+      await flushPromises();
       app.fileStorage.resetTransfers();
     });
 
@@ -199,7 +200,7 @@ describe('a downloaded course', () => {
     test.each(['stallFile', 'failFile'])('is intact after a restart that follows %s', async (injectFault) => {
       app.fileStorage[injectFault]('elk.mp3');
       void app.actions.downloadCourse(course);
-      await settleTasks();
+      await flushPromises();
 
       const restartedApp = await openDownloads(app.device);
 

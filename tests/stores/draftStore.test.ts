@@ -1,7 +1,6 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { FakeKeyValueStorage } from '@/dev/fakes/FakeKeyValueStorage';
 import { createDraftStore } from '@/stores/draftStore';
+import { flushPromises } from '@/tests/support/flushPromises';
 
 const NEW_COURSE = { kind: 'course' };
 const NEW_CARD = { kind: 'card', courseId: 'kitchen' };

@@ -1,5 +1,3 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { createStore } from 'zustand/vanilla';
 
 import { FakeNotifications } from '@/dev/fakes/FakeNotifications';
@@ -7,6 +5,7 @@ import { DAY_MS } from '@/domain/localDate';
 import { clearRemindersWhileSignedOut, createRemindersStore } from '@/stores/remindersStore';
 import { createUserDataStore } from '@/stores/userDataStore';
 import { createCourse } from '@/tests/support/createCourse';
+import { flushPromises } from '@/tests/support/flushPromises';
 import { openLocalDevice } from '@/tests/support/localDevice';
 
 const TEXT = { title: 'Title', body: 'Body', channelName: 'Channel' };

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 
 import { openUserDatabase } from '@/data/openUserDatabase';
 import { FakeClock } from '@/dev/fakes/FakeClock';
@@ -13,11 +12,7 @@ import { createNetworkStore } from '@/stores/networkStore';
 import { createUserDataStore } from '@/stores/userDataStore';
 
 import { FakeCatalogServer, MEDIA_FILE_BYTES } from './FakeCatalogServer';
-
-/** The fakes use neither timers nor I/O, so all work that can finish has finished after one turn of the loop. */
-export function settleTasks() {
-  return setImmediate();
-}
+import { flushPromises } from './flushPromises';
 
 export function createWords(wordCount) {
   return Array.from({ length: wordCount }, (_, index) => `word${index}`);
@@ -87,7 +82,7 @@ export async function openDownloads(device = createDevice()) {
     disposeSignal,
   });
   await database.sync();
-  await settleTasks();
+  await flushPromises();
 
   return {
     ...device,

@@ -1,16 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { FakeSyncBackend } from '@/dev/fakes/FakeSyncBackend';
 import { createStudyStore, TRANSITION_MS } from '@/stores/study/studyStore';
 import { createUserDataStore } from '@/stores/userDataStore';
 
+import { flushPromises } from './flushPromises';
 import { openLocalDevice } from './localDevice';
 import { CATALOG_COURSE, START_TIME } from './syncFixtures';
-
-/** The fakes do no I/O, so every pending promise has settled after one turn of the event loop. */
-export function flushPromises() {
-  return setImmediate();
-}
 
 /** Opens a synced database on in-memory storage. Pass another device's `syncBackend` to share its account. */
 export async function openStudyDevice(syncBackend = new FakeSyncBackend(() => START_TIME)) {

@@ -4,7 +4,8 @@ import { BackendError } from '@/services/backend';
 import { createAiRequestStore } from '@/stores/ai/aiRequestStore';
 import { createNetworkStore } from '@/stores/networkStore';
 import { createUserDataStore } from '@/stores/userDataStore';
-import { flushPromises, openStudyDevice } from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
+import { openStudyDevice } from '@/tests/support/studySession';
 import { START_TIME } from '@/tests/support/syncFixtures';
 
 const INTRO_LIMIT = 50;

@@ -1,7 +1,7 @@
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { FAKE_AUDIO, FakeRecorder } from '@/dev/fakes/FakeRecorder';
 import { createRecordingStore } from '@/stores/ai/recordingStore';
-import { flushPromises } from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
 
 function startRecording(recorderFields = {}, confirmStart = async () => true) {
   const clock = new FakeClock(0);

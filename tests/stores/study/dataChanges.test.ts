@@ -1,10 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/localDate';
-import {
-  addCatalogCourse,
-  flushPromises,
-  openStudyDevice,
-  startStudySession,
-} from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
+import { addCatalogCourse, openStudyDevice, startStudySession } from '@/tests/support/studySession';
 import { addCourse, createSchedule, gradeCard, START_TIME } from '@/tests/support/syncFixtures';
 
 describe('a change on another device', () => {

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/localDate';
 import { TRANSITION_MS } from '@/stores/study/studyStore';
-import { flushPromises, openStudyDevice, startStudySession } from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
+import { openStudyDevice, startStudySession } from '@/tests/support/studySession';
 import { addCourse, createSchedule, START_TIME } from '@/tests/support/syncFixtures';
 
 async function startOfflineSession(cardCount, getOverrides = undefined) {

@@ -1,10 +1,6 @@
 import { CHOICE_FEEDBACK_MS } from '@/stores/study/studyStore';
-import {
-  addCatalogCourse,
-  flushPromises,
-  openStudyDevice,
-  startStudySession,
-} from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
+import { addCatalogCourse, openStudyDevice, startStudySession } from '@/tests/support/studySession';
 
 async function chooseImages(cardIds) {
   const device = await openStudyDevice();

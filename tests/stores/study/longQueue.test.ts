@@ -1,6 +1,7 @@
 import { getQueueLength } from '@/domain/studySession/sessionQueue';
 import { getSessionLength } from '@/stores/study/studyState';
-import { flushPromises, openStudyDevice, startStudySession } from '@/tests/support/studySession';
+import { flushPromises } from '@/tests/support/flushPromises';
+import { openStudyDevice, startStudySession } from '@/tests/support/studySession';
 import { addCourse, createSchedule, START_TIME } from '@/tests/support/syncFixtures';
 
 /** Starts a study session of 2,000 due and 3 new cards, whose queue is built only after `finishQueue`. */
