@@ -40,6 +40,8 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={language}
+      // The strategy of iOS's own labels. React Native's default is "none".
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[

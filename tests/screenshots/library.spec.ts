@@ -10,7 +10,7 @@ import { createCourse } from '@/tests/support/createCourse';
 import { createSchedule } from '@/tests/support/syncFixtures';
 
 import { captureScreen, t } from './captureScreen';
-import { captureWithText, openTab, pressButton, pressRow } from './pageActions';
+import { captureWithText, openTab, pressButton, pressRow, suspendRequests } from './pageActions';
 
 function scheduleIn(dayCount, fields = {}) {
   return { schedule: createSchedule({ dueAt: Date.now() + dayCount * DAY_MS, ...fields }) };
@@ -183,4 +183,16 @@ test('enrolled, downloaded and locked courses', async ({ page, context }) => {
   await captureWithText(page, 'myCourses.offline', 'my-courses-locked-offline');
   await openBrowser(page, 'Business Spanish');
   await captureScreen(page, 'browser-locked');
+});
+
+test('a course whose cards are not stored yet', async ({ page, context }) => {
+  const entry = await importTestCourse({ langFrom: 'en', langTo: 'es', title: 'Spanish at work' });
+  const settleRequests = await suspendRequests(page, '**/getCourseCards');
+  await openMyCourses(page, ({ database }) => database.enrollInCourse(toCourseMetadata(entry)));
+  await openBrowser(page, entry.title);
+  await captureScreen(page, 'browser-loading');
+
+  await context.setOffline(true);
+  await settleRequests('abort');
+  await captureWithText(page, 'study.empty.notStoredTitle', 'browser-offline');
 });
