@@ -9,7 +9,7 @@ export function clampValue(value: number, minimum: number, maximum: number): num
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-export function getEasedProgress(elapsedSeconds: number, durationSeconds: number): number {
+function getEasedProgress(elapsedSeconds: number, durationSeconds: number): number {
   if (elapsedSeconds >= durationSeconds) return 1;
   return (1 - Math.cos((Math.PI * elapsedSeconds) / durationSeconds)) / 2;
 }
