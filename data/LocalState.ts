@@ -132,7 +132,7 @@ export class LocalState implements CheckpointServices {
   }
 
   private async rebuildView(): Promise<void> {
-    this.view = await UserView.buildView(this, this.checkpoint, this.outbox.listChanges());
+    this.view = await UserView.buildView(this, this.checkpoint, this.outbox.listChanges(), this.view);
     this.publisher.publishView(this.view, this.outbox.entryCount);
   }
 

@@ -7,8 +7,10 @@ import type { Clock } from '@/services/clock';
 
 import type { StudyOverview, UserDatabase, UserSnapshot } from './userDatabase';
 
-/** Of more cards than twice this, only an evenly spaced sample is decoded. */
-const MIN_SAMPLE_SIZE = 2000;
+/** A larger backlog is simulated on a sample of about this many cards. */
+const PROPOSAL_SAMPLE_SIZE = 1000;
+/** A plan's limit suffices with poor recall, which leaves the daily check a margin for a coarser sample. */
+const PROGRESS_SAMPLE_SIZE = 300;
 const SPEED_SAMPLE_DAY_COUNT = 90;
 const DEFAULT_REVIEW_DURATION_MS = 8000;
 const MIN_SPEED_SAMPLE_REVIEW_COUNT = 20;
@@ -33,17 +35,20 @@ export function getActiveBacklogPlan(
   return isBacklogPlanActive(plan, today.date) ? plan : null;
 }
 
-/** Loads the cards that fall due by the end of `endDate`. */
+/** Samples the cards that fall due by the end of `endDate`. */
 async function loadBacklog(
   database: UserDatabase,
   { today }: StudyOverview,
   endDate: LocalDate,
   timeZone: string,
+  sampleSize: number,
 ): Promise<BacklogState> {
-  const maxDueAt = getDayStartTime(addDays(endDate, 1), timeZone) - 1;
-  const cards = await database.listScheduledCards({ maxDueAt });
-  const itemWeight = Math.max(1, Math.floor(cards.length / MIN_SAMPLE_SIZE));
-  const items = await database.getReviewItems(cards.filter((_, index) => index % itemWeight === 0));
+  const endTime = getDayStartTime(addDays(endDate, 1), timeZone);
+  const [cardCount] = await database.countCardsDueBefore([endTime]);
+  const sampleStep = Math.max(1, Math.round(cardCount / sampleSize));
+  const cards = await database.listScheduledCards({ maxDueAt: endTime - 1, sampleStep });
+  const items = await database.getReviewItems(cards);
+  const itemWeight = items.length > 0 ? cardCount / items.length : 1;
   return { items, itemWeight, today: today.date, timeZone, reviewedTodayCount: today.dueCount };
 }
 
@@ -62,7 +67,13 @@ export async function loadBacklogProposals(database: UserDatabase, clock: Clock)
   const { totalDueCount } = overview.total;
   const activePlan = getActiveBacklogPlan(database.getSnapshot(), overview);
   const [lastEndDate] = listPlanEndDates(today, totalDueCount, activePlan).slice(-1);
-  const backlog = await loadBacklog(database, overview, lastEndDate, clock.getTimeZone());
+  const backlog = await loadBacklog(
+    database,
+    overview,
+    lastEndDate,
+    clock.getTimeZone(),
+    PROPOSAL_SAMPLE_SIZE,
+  );
   const { elapsedMs, reviewCount } = await loadTotals(
     database,
     addDays(today, -SPEED_SAMPLE_DAY_COUNT),
@@ -83,7 +94,13 @@ export async function loadBacklogProgress(
   const overview = database.getStudyOverview(clock.getTime());
   const activePlan = getActiveBacklogPlan(database.getSnapshot(), overview);
   if (!activePlan) return null;
-  const backlog = await loadBacklog(database, overview, activePlan.endDate, clock.getTimeZone());
+  const backlog = await loadBacklog(
+    database,
+    overview,
+    activePlan.endDate,
+    clock.getTimeZone(),
+    PROGRESS_SAMPLE_SIZE,
+  );
   const { dueCount } = await loadTotals(database, activePlan.startDate, backlog.today);
   return { reviewedCount: dueCount, isOnSchedule: isPlanOnSchedule(backlog, activePlan) };
 }

@@ -32,23 +32,6 @@ export async function forEachSlice<Item>(
   }
 }
 
-/** A merge sort that yields to the event loop before each step. */
-export async function sortInSlices<Item>(
-  clock: Clock,
-  items: readonly Item[],
-  sliceSize: number,
-  compareItems: (first: Item, second: Item) => number,
-): Promise<Item[]> {
-  if (items.length <= sliceSize) return [...items].sort(compareItems);
-  const middleIndex = Math.floor(items.length / 2);
-  const sortedHalves: Item[][] = [];
-  for (const half of [items.slice(0, middleIndex), items.slice(middleIndex)]) {
-    sortedHalves.push(await sortInSlices(clock, half, sliceSize, compareItems));
-    await clock.yieldToEventLoop();
-  }
-  return mergeSortedItems(sortedHalves[0], sortedHalves[1], compareItems);
-}
-
 export function mergeSortedItems<Item>(
   firstItems: readonly Item[],
   secondItems: readonly Item[],

@@ -85,6 +85,8 @@ export interface ScheduledCardQuery {
   readonly courseIds?: readonly string[];
   readonly maxDueAt?: number;
   readonly minLapses?: number;
+  /** Selects about one in `sampleStep` of the matches, evenly spaced by due time. Defaults to 1. */
+  readonly sampleStep?: number;
 }
 
 export interface GradeInput extends CardReference {
@@ -142,9 +144,8 @@ export interface UserDatabase {
   /** Synchronous, and cheap enough to call after every grade. */
   getStudyOverview(now: number): StudyOverview;
 
-  buildStudyQueue(options?: StudyQueueOptions): Promise<StudyQueueEntry[]>;
-  /** The first card of `buildStudyQueue`, found without building the queue. Null if the queue has no due card. */
-  findFirstDueCard(options?: StudyQueueOptions): Promise<CardReference | null>;
+  /** A result that reaches `maxDueCount` due cards ends there, without the new cards. */
+  buildStudyQueue(options?: StudyQueueOptions, maxDueCount?: number): Promise<StudyQueueEntry[]>;
   /** Resolves to null if the card or its course no longer exists. */
   getCard(reference: CardReference): Promise<CardWithReviewItem | null>;
   gradeCard(input: GradeInput): Promise<ReviewReceipt>;

@@ -79,12 +79,10 @@ export function compareDueCards(first: DueCard, second: DueCard): number {
 export function composeStudyQueue(
   sortedDueCards: readonly DueCard[],
   newCardsByCourse: readonly (readonly CardReference[])[],
-  allowance: DailyAllowance,
+  maxNewCount: number,
 ): StudyQueueEntry[] {
-  const dueEntries = sortedDueCards
-    .slice(0, allowance.dueCount)
-    .map(({ courseId, cardId }) => ({ courseId, cardId, isNew: false }));
-  const newEntries = selectNewCards(newCardsByCourse, allowance.newCount).map((card) => ({
+  const dueEntries = sortedDueCards.map(({ courseId, cardId }) => ({ courseId, cardId, isNew: false }));
+  const newEntries = selectNewCards(newCardsByCourse, maxNewCount).map((card) => ({
     ...card,
     isNew: true,
   }));

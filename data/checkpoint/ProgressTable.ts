@@ -6,6 +6,7 @@ import type { Maturity } from '@/domain/statistics/cardStatistics';
 import type { Clock } from '@/services/clock';
 
 import type { CheckpointServices } from './checkpoint';
+import { getHashIndex } from './getHashIndex';
 import { type DueKey, encodeDueKey } from './progressCells';
 import { type ItemUpdates, ProgressShard } from './ProgressShard';
 
@@ -28,17 +29,11 @@ export interface ScheduleFilter {
   readonly minLapses: number;
   /** Lets the search stop early. The result holds at least this many of the earliest matches. */
   readonly requiredCount: number;
+  readonly sampleStep: number;
 }
 
 function listShardKeys({ courseId, shardCount }: TableLayout): string[] {
   return Array.from({ length: shardCount }, (_, index) => `${KEY_PREFIX}${courseId}/${shardCount}/${index}`);
-}
-
-/** Part of the storage format. */
-function getShardIndex(cardId: string, shardCount: number): number {
-  let hash = 0;
-  for (let index = 0; index < cardId.length; index++) hash = (hash * 31 + cardId.charCodeAt(index)) % 65_521;
-  return hash % shardCount;
 }
 
 function getRequiredShardCount(itemCount: number, accountItemCount: number): number {
@@ -85,7 +80,7 @@ export class ProgressTable implements TableLayout {
 
   getItem(cardId: string): ReviewItem | undefined {
     if (this.shardCount === 0) return undefined;
-    return this.shards[getShardIndex(cardId, this.shardCount)].getItem(cardId);
+    return this.shards[getHashIndex(cardId, this.shardCount)].getItem(cardId);
   }
 
   /** Decodes every item, which none of the other queries does. */
@@ -135,17 +130,20 @@ export class ProgressTable implements TableLayout {
   }
 
   listScheduledCards(
-    { maxDueAt, minLapses, requiredCount }: ScheduleFilter,
+    { maxDueAt, minLapses, requiredCount, sampleStep }: ScheduleFilter,
     isIncluded: (cardId: string) => boolean,
   ): ScheduledCard[] {
     const { courseId } = this;
     const endKey = encodeDueKey(maxDueAt + 1);
     const cards: ScheduledCard[] = [];
+    // The offset differs among courses and shards, so that a sample does not favour each one's oldest card.
+    let sampleOffset = getHashIndex(courseId, sampleStep);
     for (const shard of this.shards) {
-      const startIndex = shard.countItemsBefore(FIRST_SCHEDULED_KEY);
+      const startIndex = shard.countItemsBefore(FIRST_SCHEDULED_KEY) + Math.floor(sampleOffset);
       const endIndex = shard.countItemsBefore(endKey);
+      sampleOffset = (sampleOffset + sampleStep / this.shardCount) % sampleStep;
       const maxLength = cards.length + requiredCount;
-      for (let index = startIndex; index < endIndex && cards.length < maxLength; index++) {
+      for (let index = startIndex; index < endIndex && cards.length < maxLength; index += sampleStep) {
         const lapses = shard.getLapses(index);
         if (lapses < minLapses) continue;
         const cardId = shard.listCardIds()[index];
@@ -175,7 +173,7 @@ export class ProgressTable implements TableLayout {
     const updatesByShard = new Map<number, Map<string, ReviewItem | null>>();
     await forEachSlice(clock, entries, ITEMS_PER_SLICE, (slice) => {
       for (const [cardId, item] of slice) {
-        getOrCreate(updatesByShard, getShardIndex(cardId, shardCount), () => new Map()).set(cardId, item);
+        getOrCreate(updatesByShard, getHashIndex(cardId, shardCount), () => new Map()).set(cardId, item);
       }
     });
 

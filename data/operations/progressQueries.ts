@@ -15,7 +15,7 @@ type ProgressQueries = Pick<
   'listReviewItems' | 'getReviewItems' | 'listScheduledCards' | 'countCardsDueBefore' | 'countCardsByMaturity'
 >;
 
-const COURSES_PER_SLICE = 10;
+const COURSES_PER_SLICE = 50;
 const ITEMS_PER_SLICE = 200;
 
 /** `courseIds` defaults to every course. */
@@ -26,7 +26,7 @@ export function listUnlockedCourseViews(state: LocalState, courseIds?: readonly 
     .map((course) => state.view.getCourseView(course.id));
 }
 
-export async function collectScheduledCards(
+async function collectScheduledCards(
   clock: Clock,
   courseViews: readonly CourseView[],
   filter: Partial<ScheduleFilter>,

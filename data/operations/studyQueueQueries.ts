@@ -1,35 +1,31 @@
-import { sortInSlices } from '@/data/collections';
+import { mergeSortedItems } from '@/data/collections';
 import type { LocalState } from '@/data/LocalState';
-import type { StudyQueueOptions, UserDatabase } from '@/data/userDatabase';
+import type { UserDatabase } from '@/data/userDatabase';
 import type { CourseView } from '@/data/view/CourseView';
 import type { CardReference } from '@/domain/card';
 import { compareDueCards, composeStudyQueue, type DueCard } from '@/domain/studyQueue';
 
-import { collectScheduledCards, listUnlockedCourseViews } from './progressQueries';
-import { getStudyDay, type StudyDay } from './studyDay';
+import { listUnlockedCourseViews } from './progressQueries';
+import { getStudyDay } from './studyDay';
 
-type StudyQueueQueries = Pick<UserDatabase, 'buildStudyQueue' | 'findFirstDueCard'>;
+/** Oldest first. Once `maxCount` cards are found, a course is searched only for older ones. */
+function listOldestDueCards(
+  courseViews: readonly CourseView[],
+  maxDueAt: number,
+  maxCount: number,
+): DueCard[] {
+  const sources = courseViews
+    .map(({ progress }) => ({ progress, minDueAt: Math.min(progress.getDueTimeLowerBound(), maxDueAt + 1) }))
+    .sort((first, second) => first.minDueAt - second.minDueAt);
 
-const CARDS_PER_SLICE = 3000;
-
-interface QueueScope extends StudyDay {
-  readonly now: number;
-  readonly maxDueAt: number;
-  readonly courseViews: readonly CourseView[];
-}
-
-function getQueueScope(
-  state: LocalState,
-  { courseId, includeDueLaterToday }: StudyQueueOptions = {},
-): QueueScope {
-  const now = state.clock.getTime();
-  const studyDay = getStudyDay(state, now);
-  return {
-    ...studyDay,
-    now,
-    maxDueAt: includeDueLaterToday ? studyDay.dayEndsAt - 1 : now,
-    courseViews: listUnlockedCourseViews(state, courseId === undefined ? undefined : [courseId]),
-  };
+  let oldestCards: DueCard[] = [];
+  for (const { progress, minDueAt } of sources) {
+    const filter = { maxDueAt: oldestCards[maxCount - 1]?.dueAt ?? maxDueAt, requiredCount: maxCount };
+    if (minDueAt > filter.maxDueAt) break;
+    const cards = progress.listScheduledCards(filter).sort(compareDueCards);
+    oldestCards = mergeSortedItems(oldestCards, cards, compareDueCards).slice(0, maxCount);
+  }
+  return oldestCards;
 }
 
 async function listNewCards(courseView: CourseView, limit: number): Promise<CardReference[]> {
@@ -43,15 +39,18 @@ async function listNewCards(courseView: CourseView, limit: number): Promise<Card
   return newCards;
 }
 
-export function createStudyQueueQueries(state: LocalState): StudyQueueQueries {
+export function createStudyQueueQueries(state: LocalState): Pick<UserDatabase, 'buildStudyQueue'> {
   const { clock } = state;
 
   return {
-    buildStudyQueue: (options) =>
+    buildStudyQueue: ({ courseId, includeDueLaterToday } = {}, maxDueCount = Infinity) =>
       state.runExclusive(async () => {
-        const { now, dayEndsAt, maxDueAt, allowance, courseViews } = getQueueScope(state, options);
-        const filter = { maxDueAt, requiredCount: allowance.dueCount };
-        const dueCards = await collectScheduledCards(clock, courseViews, filter);
+        const now = clock.getTime();
+        const { dayEndsAt, allowance } = getStudyDay(state, now);
+        const courseViews = listUnlockedCourseViews(state, courseId === undefined ? undefined : [courseId]);
+        const maxDueAt = includeDueLaterToday ? dayEndsAt - 1 : now;
+        const dueCards = listOldestDueCards(courseViews, maxDueAt, Math.min(maxDueCount, allowance.dueCount));
+        if (dueCards.length === maxDueCount) return composeStudyQueue(dueCards, [], 0);
 
         // The courses take turns, so those after the first `newCount` give no card and are not read.
         const sourceViews = courseViews
@@ -62,24 +61,7 @@ export function createStudyQueueQueries(state: LocalState): StudyQueueQueries {
           newCardsByCourse.push(await listNewCards(courseView, allowance.newCount));
           await clock.yieldToEventLoop();
         }
-        const sortedDueCards = await sortInSlices(clock, dueCards, CARDS_PER_SLICE, compareDueCards);
-        return composeStudyQueue(sortedDueCards, newCardsByCourse, allowance);
-      }),
-
-    findFirstDueCard: (options) =>
-      state.runExclusive(() => {
-        const scope = getQueueScope(state, options);
-        if (scope.allowance.dueCount === 0) return null;
-
-        let firstCard: DueCard | null = null;
-        for (const { progress } of scope.courseViews) {
-          const maxDueAt: number = firstCard?.dueAt ?? scope.maxDueAt;
-          if (progress.getDueTimeLowerBound() > maxDueAt) continue;
-          for (const card of progress.listScheduledCards({ maxDueAt, requiredCount: 1 })) {
-            if (!firstCard || compareDueCards(card, firstCard) < 0) firstCard = card;
-          }
-        }
-        return firstCard && { courseId: firstCard.courseId, cardId: firstCard.cardId };
+        return composeStudyQueue(dueCards, newCardsByCourse, allowance.newCount);
       }),
   };
 }

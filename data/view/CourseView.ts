@@ -23,15 +23,21 @@ export class CourseView {
   private readonly pendingCards = new Map<string, CardDocument>();
   private sortedCards: readonly OwnCard[] | null = null;
   private counter: CourseCounter | null = null;
+  private hasChanges = false;
 
   constructor(
     readonly courseId: string,
-    { cards, progress, hasOrphanItems }: StoredCourse,
+    private readonly storedCourse: StoredCourse,
   ) {
+    const { cards, progress, hasOrphanItems } = storedCourse;
     this.storedCards = cards;
     this.progress = new ProgressView(progress, hasOrphanItems, (cardId) => this.hasCard(cardId));
     this.cardCount = cards.layout.cardCount;
     this.sizeBytes = cards.layout.files.reduce((sum, file) => sum + file.length, 0);
+  }
+
+  isUnchangedViewOf(storedCourse: StoredCourse | undefined): boolean {
+    return !this.hasChanges && storedCourse === this.storedCourse;
   }
 
   /** Must resolve before any synchronous method that reads or changes cards. */
@@ -53,6 +59,7 @@ export class CourseView {
 
   setCard(card: CardDocument): void {
     const countChange = Number(!card.isDeleted) - Number(this.getLiveCard(card.id) !== undefined);
+    this.hasChanges = true;
     this.pendingCards.set(card.id, card);
     this.cardCount += countChange;
     if (countChange > 0) this.sizeBytes += JSON.stringify(card).length;
@@ -70,6 +77,7 @@ export class CourseView {
       this.counter.addItems(getDueKey(this.progress.getItem(cardId)), -1);
       this.counter.addItems(getDueKey(item), 1);
     }
+    this.hasChanges = true;
     this.progress.setItem(cardId, item);
   }
 

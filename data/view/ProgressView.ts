@@ -1,3 +1,4 @@
+import { getHashIndex } from '@/data/checkpoint/getHashIndex';
 import { getDueKey, NEW_KEY, SUSPENDED_NEW_KEY } from '@/data/checkpoint/progressCells';
 import type { ProgressTable, ScheduleFilter } from '@/data/checkpoint/ProgressTable';
 import type { ScheduledCard } from '@/data/userDatabase';
@@ -57,11 +58,14 @@ export class ProgressView {
     maxDueAt = Infinity,
     minLapses = 0,
     requiredCount = Infinity,
+    sampleStep = 1,
   }: Partial<ScheduleFilter>): ScheduledCard[] {
-    const cards = this.table.listScheduledCards({ maxDueAt, minLapses, requiredCount }, (cardId) =>
-      this.isStoredItemCurrent(cardId),
+    const cards = this.table.listScheduledCards(
+      { maxDueAt, minLapses, requiredCount, sampleStep },
+      (cardId) => this.isStoredItemCurrent(cardId),
     );
     for (const { courseId, cardId, schedule, isSuspended } of this.listPendingItems()) {
+      if (getHashIndex(cardId, sampleStep) !== 0) continue;
       if (schedule && !isSuspended && schedule.dueAt <= maxDueAt && schedule.lapses >= minLapses) {
         cards.push({ courseId, cardId, dueAt: schedule.dueAt, lapses: schedule.lapses });
       }

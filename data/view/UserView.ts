@@ -42,11 +42,12 @@ export class UserView {
     this.stats = new StatsView(checkpoint);
   }
 
-  /** Loads what the synchronous counts need, and applies `changes`. */
+  /** Loads what the synchronous counts need, and applies `changes`. Unchanged courses keep their counts. */
   static async buildView(
     services: CheckpointServices,
     checkpoint: Checkpoint,
     changes: readonly Change[],
+    previousView: UserView,
   ): Promise<UserView> {
     const today = getLocalDate(services.clock.getTime(), services.clock.getTimeZone());
     // Midnight or travel can make an adjacent date today's while this view is in use.
@@ -55,6 +56,11 @@ export class UserView {
       if (hasOrphanItems) await cards.loadCards();
     }
     const view = new UserView(services, checkpoint);
+    for (const [courseId, courseView] of previousView.courseViews) {
+      if (courseView.isUnchangedViewOf(checkpoint.storedCourses.get(courseId))) {
+        view.courseViews.set(courseId, courseView);
+      }
+    }
     await view.applyChanges(changes);
     return view;
   }

@@ -3,9 +3,6 @@ import type { LocalDate } from '@/domain/localDate';
 import type { ReviewItem } from '@/domain/reviewItem';
 import { type Schedule, scheduleReview } from '@/domain/scheduler';
 
-/** A larger workload is represented by an evenly spaced sample, which bounds the cost of a simulation. */
-const MAX_SAMPLE_SIZE = 1000;
-
 /** The cards that a plan must review. Each entry of `schedulesByDay` is one day of the plan. */
 export interface Workload {
   /** Index 0 holds the cards that are due today or earlier. */
@@ -35,18 +32,15 @@ export function createWorkload(
     if (schedule && !isSuspended && schedule.dueAt < dayBoundaries[dayCount]) schedules.push(schedule);
   }
 
-  const sampleStep = Math.max(1, Math.ceil(schedules.length / MAX_SAMPLE_SIZE));
   const schedulesByDay = Array.from({ length: dayCount }, (): Schedule[] => []);
   for (const schedule of schedules) {
     schedulesByDay[Math.max(0, findDayIndex(schedule.dueAt, dayBoundaries))].push(schedule);
   }
   return {
-    sampleWeight: sampleStep * itemWeight,
+    sampleWeight: itemWeight,
     reviewedTodayCount,
     schedulesByDay: schedulesByDay.map((daySchedules) =>
-      daySchedules
-        .filter((_, index) => index % sampleStep === 0)
-        .sort((first, second) => first.dueAt - second.dueAt),
+      daySchedules.sort((first, second) => first.dueAt - second.dueAt),
     ),
   };
 }
@@ -78,11 +72,14 @@ export function canClearWorkload(
   const schedulesByDay = workload.schedulesByDay.map((schedules) => [...schedules]);
   const queue: Schedule[] = [];
   let reviewCount = 0;
+  // The part of a day's limit that is less than one schedule's weight carries over to the next day.
+  let sampleLimit = 0;
 
   schedulesByDay.forEach((daySchedules, dayIndex) => {
     queue.push(...daySchedules);
     const allowance = Math.max(0, dailyReviewLimit - (dayIndex === 0 ? workload.reviewedTodayCount : 0));
-    for (const schedule of queue.splice(0, Math.floor(allowance / workload.sampleWeight))) {
+    sampleLimit = (sampleLimit % 1) + allowance / workload.sampleWeight;
+    for (const schedule of queue.splice(0, Math.floor(sampleLimit))) {
       const nextSchedule = simulateReview(schedule, ++reviewCount % reviewsPerFailure === 0);
       schedulesByDay[dayIndex + Math.max(1, nextSchedule.intervalDays)]?.push(nextSchedule);
     }

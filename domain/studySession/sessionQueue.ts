@@ -8,6 +8,10 @@ export const ENTRY_KINDS = ['due', 'new', 'repeat'] as const;
 /** `repeat` is a card that was failed earlier in this study session. */
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
+export type EntryCounts = Readonly<Record<EntryKind, number>>;
+
+const NO_ENTRIES: EntryCounts = { due: 0, new: 0, repeat: 0 };
+
 export interface SessionEntry extends CardReference {
   readonly kind: EntryKind;
 }
@@ -23,29 +27,46 @@ export interface SessionQueue {
   readonly tailIndex: number;
   /** An index into `head`. The entries before it were skipped. */
   readonly currentIndex: number;
-  readonly counts: Readonly<Record<EntryKind, number>>;
+  /** Includes the entries after `tail`, which have not been loaded yet. */
+  readonly counts: EntryCounts;
   readonly lockedCourseIds: readonly string[];
   /** The entries removed because their course is locked. They return if it is unlocked. */
   readonly lockedEntries: readonly SessionEntry[];
 }
 
-export function createSessionQueue(entries: readonly SessionEntry[]): SessionQueue {
-  const counts = { due: 0, new: 0, repeat: 0 };
+function countEntries(
+  entries: readonly SessionEntry[],
+  initialCounts: EntryCounts = NO_ENTRIES,
+): EntryCounts {
+  const counts = { ...initialCounts };
   for (const entry of entries) counts[entry.kind]++;
+  return counts;
+}
+
+export function createSessionQueue(entries: readonly SessionEntry[]): SessionQueue {
   const head = entries.slice(0, 1);
   return {
     head,
     tail: entries,
     tailIndex: head.length,
     currentIndex: 0,
-    counts,
+    counts: countEntries(entries),
     lockedCourseIds: [],
     lockedEntries: [],
   };
 }
 
-export function getQueueLength({ head, tail, tailIndex }: SessionQueue): number {
+export function getQueueLength({ counts }: SessionQueue): number {
+  return counts.due + counts.new + counts.repeat;
+}
+
+export function getLoadedLength({ head, tail, tailIndex }: SessionQueue): number {
   return head.length + tail.length - tailIndex;
+}
+
+/** Whether the next move, removal or requeue could reach an entry that has not been loaded. */
+export function needsMoreEntries(queue: SessionQueue): boolean {
+  return getLoadedLength(queue) < Math.min(getQueueLength(queue), queue.currentIndex + 1 + REPEAT_DISTANCE);
 }
 
 export function getCurrentEntry({ head, currentIndex }: SessionQueue): SessionEntry | null {
@@ -63,6 +84,19 @@ function extendHead(queue: SessionQueue, minLength: number): SessionQueue {
 function selectIndex(queue: SessionQueue, index: number): SessionQueue {
   const currentIndex = index < getQueueLength(queue) ? index : 0;
   return { ...extendHead(queue, currentIndex + 1), currentIndex };
+}
+
+/** Appends those of `entries` that the queue lacks. `unloadedCounts` counts the entries that follow them. */
+export function appendEntries(
+  queue: SessionQueue,
+  entries: readonly SessionEntry[],
+  unloadedCounts?: EntryCounts,
+): SessionQueue {
+  const loadedTail = queue.tail.slice(queue.tailIndex);
+  const loadedCardIds = new Set([...queue.head, ...loadedTail].map(({ cardId }) => cardId));
+  const tail = loadedTail.concat(entries.filter(({ cardId }) => !loadedCardIds.has(cardId)));
+  const counts = countEntries([...queue.head, ...tail], unloadedCounts);
+  return selectIndex({ ...queue, tail, tailIndex: 0, counts }, queue.currentIndex);
 }
 
 export type QueueStep = -1 | 1;
@@ -97,7 +131,10 @@ export function requeueCurrentEntry(queue: SessionQueue): SessionQueue {
   };
 }
 
-/** Sets aside the entries of `lockedCourseIds` and appends those of courses that are no longer locked. */
+/**
+ * Sets aside the entries of `lockedCourseIds` and appends those of courses that are no longer locked. After a
+ * change of the locks, the result counts only its loaded entries.
+ */
 export function applyCourseLocks(queue: SessionQueue, lockedCourseIds: readonly string[]): SessionQueue {
   if (lockedCourseIds.join() === queue.lockedCourseIds.join()) return queue;
 

@@ -4,10 +4,14 @@ import type { Card } from '@/domain/card';
 import { getNextDayStartTime } from '@/domain/localDate';
 import { selectImageChoices } from '@/domain/studySession/imageChoices';
 import {
+  appendEntries,
   applyCourseLocks,
   createSessionQueue,
+  type EntryCounts,
   getCurrentEntry,
+  getLoadedLength,
   moveInQueue,
+  needsMoreEntries,
   removeCurrentEntry,
   type SessionEntry,
   type SessionQueue,
@@ -16,8 +20,8 @@ import type { Clock } from '@/services/clock';
 
 import type { StudyCard } from './studyState';
 
-/** With fewer cards, the whole queue is built in less than a frame. */
-const MIN_PREVIEWED_CARD_COUNT = 2000;
+/** A queue with more due cards is loaded only as far as the user gets. */
+const QUEUE_PAGE_SIZE = 50;
 
 export interface StudyCardSourceDependencies {
   readonly database: UserDatabase;
@@ -37,42 +41,20 @@ export interface LoadedCard {
 export class StudyCardSource {
   private readonly dependencies: StudyCardSourceDependencies;
   private readonly options: StudyQueueOptions;
-  /** No card of the queue had a later `dueAt` when the queue was built. */
+  /** No card of the queue had a later `dueAt` when it was loaded. */
   private maxDueAt = 0;
+  private hasSeveralPages = false;
+  /** Cards that the database listed but could not find. A later page must not bring them back. */
+  private readonly missingCardIds = new Set<string>();
 
   constructor(dependencies: StudyCardSourceDependencies, options: StudyQueueOptions) {
     this.dependencies = dependencies;
     this.options = options;
   }
 
-  async buildQueue(): Promise<SessionQueue> {
-    const { database, clock } = this.dependencies;
-    const entries = await database.buildStudyQueue(this.options);
-    await clock.yieldToEventLoop();
-    return this.createQueue(
-      entries.map(({ courseId, cardId, isNew }) => ({ courseId, cardId, kind: isNew ? 'new' : 'due' })),
-    );
-  }
-
-  /**
-   * Resolves to a queue that has only the first card of `buildQueue`, but the counts of all its cards. Resolves to
-   * null if no card is due, or if the collection is too small to need it.
-   */
-  async buildPreviewQueue(): Promise<SessionQueue | null> {
-    const { database, clock } = this.dependencies;
-    const { courseId, includeDueLaterToday } = this.options;
-    const overview = database.getStudyOverview(clock.getTime());
-    const counts = courseId === undefined ? overview.total : overview.byCourseId.get(courseId);
-    if (!counts || counts.studiedCount + counts.unseenCount < MIN_PREVIEWED_CARD_COUNT) return null;
-
-    const firstCard = await database.findFirstDueCard(this.options);
-    if (!firstCard) return null;
-    const dueCount = counts.dueCount + (includeDueLaterToday ? counts.dueLaterTodayCount : 0);
-    return {
-      ...this.createQueue([{ ...firstCard, kind: 'due' }]),
-      counts: { due: dueCount, new: counts.newCount, repeat: 0 },
-      lockedCourseIds: this.listLockedCourseIds(),
-    };
+  buildQueue(): Promise<SessionQueue> {
+    this.missingCardIds.clear();
+    return this.loadNextPage({ ...createSessionQueue([]), lockedCourseIds: this.listLockedCourseIds() });
   }
 
   /** Reads the next card's file while the user looks at the current card. Never rejects. */
@@ -88,6 +70,8 @@ export class StudyCardSource {
   async loadCurrentCard(initialQueue: SessionQueue): Promise<LoadedCard> {
     const { database } = this.dependencies;
     let queue = applyCourseLocks(initialQueue, this.listLockedCourseIds());
+    const hasOutdatedCounts = queue !== initialQueue && this.hasSeveralPages;
+    if (hasOutdatedCounts || needsMoreEntries(queue)) queue = await this.loadNextPage(queue);
     let removalReason: LoadedCard['removalReason'] = null;
 
     for (let entry = getCurrentEntry(queue); entry; entry = getCurrentEntry(queue)) {
@@ -101,16 +85,41 @@ export class StudyCardSource {
         return { queue, currentCard: { card, course, kind, schedule, choices }, removalReason };
       }
       removalReason ??= storedCard ? 'card_not_due' : 'card_deleted';
+      if (!storedCard) this.missingCardIds.add(cardId);
       queue = removeCurrentEntry(queue);
+      if (needsMoreEntries(queue)) queue = await this.loadNextPage(queue);
     }
     return { queue, currentCard: null, removalReason };
   }
 
-  private createQueue(entries: readonly SessionEntry[]): SessionQueue {
-    const { clock } = this.dependencies;
+  /** The database's queue has lost the graded cards, and still starts with the others that are loaded. */
+  private async loadNextPage(queue: SessionQueue): Promise<SessionQueue> {
+    const { database, clock } = this.dependencies;
+    const maxDueCount = getLoadedLength(queue) + this.missingCardIds.size + QUEUE_PAGE_SIZE;
+    const storedEntries = await database.buildStudyQueue(this.options, maxDueCount);
     const now = clock.getTime();
     this.maxDueAt = this.options.includeDueLaterToday ? getNextDayStartTime(now, clock.getTimeZone()) : now;
-    return createSessionQueue(entries);
+
+    const entries = storedEntries
+      .filter(({ cardId }) => !this.missingCardIds.has(cardId))
+      .map(({ courseId, cardId, isNew }): SessionEntry => ({
+        courseId,
+        cardId,
+        kind: isNew ? 'new' : 'due',
+      }));
+    if (storedEntries.filter(({ isNew }) => !isNew).length < maxDueCount)
+      return appendEntries(queue, entries);
+    this.hasSeveralPages = true;
+    return appendEntries(queue, entries, this.countUnloadedEntries(maxDueCount, now));
+  }
+
+  private countUnloadedEntries(loadedDueCount: number, now: number): EntryCounts | undefined {
+    const { courseId, includeDueLaterToday } = this.options;
+    const overview = this.dependencies.database.getStudyOverview(now);
+    const counts = courseId === undefined ? overview.total : overview.byCourseId.get(courseId);
+    if (!counts) return undefined;
+    const dueCount = counts.dueCount + (includeDueLaterToday ? counts.dueLaterTodayCount : 0);
+    return { due: Math.max(0, dueCount - loadedDueCount), new: counts.newCount, repeat: 0 };
   }
 
   private listLockedCourseIds(): string[] {

@@ -5,6 +5,7 @@ import type { Grade, Schedule } from '@/domain/scheduler';
 import {
   createSessionQueue,
   type EntryKind,
+  getQueueLength,
   type QueueStep,
   type SessionQueue,
 } from '@/domain/studySession/sessionQueue';
@@ -103,7 +104,7 @@ export const INITIAL_STUDY_STATE: Omit<StudyState, 'actions'> = {
 
 /** Completed and remaining cards. A failed card stays among the remaining ones, so it counts once. */
 export function getSessionLength({ queue, totals }: StudyProgress): number {
-  return totals.completedCount + queue.counts.due + queue.counts.new + queue.counts.repeat;
+  return totals.completedCount + getQueueLength(queue);
 }
 
 /** From 1 to `getSessionLength`. */

@@ -30,7 +30,7 @@ import {
   type WriteFailureCode,
 } from './studyState';
 
-const BREAK_INTERVAL_REVIEWS = 25;
+export const BREAK_INTERVAL_REVIEWS = 25;
 export const TRANSITION_MS = 300;
 export const CHOICE_FEEDBACK_MS = { correct: 1800, incorrect: 2800 } as const;
 
@@ -55,7 +55,7 @@ export function createStudyStore(
   const runExclusively = pLimit(1);
   const undoStack: UndoEntry[] = [];
   let isActionPending = false;
-  /** Until the whole queue has given a first card, a sync or a download can still bring cards to study. */
+  /** Until the queue has given a first card, a sync or a download can still bring cards to study. */
   let isQueueFinal = false;
   let cardShownAt = 0;
   let loadedDataVersion: unknown[] = [];
@@ -106,15 +106,6 @@ export function createStudyStore(
       presentationId: presentationId + 1,
       canUndo: undoStack.length > 0,
     }));
-  }
-
-  /** A long queue takes several frames to build, so its first card is shown before the first refresh builds it. */
-  async function previewFirstCard(): Promise<void> {
-    const queue = store.getState().status === 'loading' && (await cardSource.buildPreviewQueue());
-    if (!queue) return;
-    const loadedCard = await cardSource.loadCurrentCard(queue);
-    if (loadedCard.currentCard) presentCard(loadedCard, {});
-    await clock.yieldToEventLoop();
   }
 
   async function advanceTo(progress: StudyProgress, changes?: Partial<CardPresentation>): Promise<void> {
@@ -196,9 +187,6 @@ export function createStudyStore(
           if (!shallow(loadedDataVersion, getDataVersion())) await refreshCard();
         });
       }
-      runExclusively(previewFirstCard).catch((error) =>
-        console.warn('Previewing the first card failed.', error),
-      );
       scheduleRefresh();
       const unsubscribe = userDataStore.subscribe(scheduleRefresh);
       return () => {

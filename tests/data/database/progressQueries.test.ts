@@ -56,8 +56,16 @@ describe.each(['queued', 'synced'])('after a restart with the changes %s', (chan
     database = await openUserDatabase(previousLaunch.device);
   });
 
-  test('findFirstDueCard finds the oldest due card', async () => {
-    expect((await database.findFirstDueCard()).cardId).toBe(scheduledCards[0].cardId);
+  test.each([1, 30])('buildStudyQueue stops after the %d oldest due cards', async (maxDueCount) => {
+    expect((await database.buildStudyQueue({}, maxDueCount)).map((entry) => entry.cardId)).toEqual(
+      scheduledCards.slice(0, maxDueCount).map((card) => card.cardId),
+    );
+  });
+
+  test('listScheduledCards samples about one in sampleStep cards', async () => {
+    const sample = await database.listScheduledCards({ sampleStep: 5 });
+    expect(scheduledCards).toEqual(expect.arrayContaining(sample));
+    expect(sample.length / scheduledCards.length).toBeCloseTo(1 / 5, 1);
   });
 
   test('listScheduledCards applies both filters', async () => {
