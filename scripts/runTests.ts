@@ -1,16 +1,10 @@
 // Usage: runTests.ts [jest | e2e | screenshots] [arguments for that runner]. Without a suite, runs jest and e2e.
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
-import sirv from 'sirv';
-
-import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { findFreePort } from '@/dev/launcher/findFreePort';
 import { findChromiumPath } from '@/dev/launcher/prerequisites';
-import { DEV_DIRECTORY, PREVIEW_DIRECTORY } from '@/dev/launcher/projectPaths';
 import { runCommand } from '@/dev/launcher/runCommand';
 import { runScript } from '@/dev/launcher/runScript';
 import { runWithTemporaryBackend } from '@/dev/launcher/runWithBackend';
+import { startPreview } from '@/dev/launcher/startPreview';
 
 const [suite, ...runnerArguments] = process.argv.slice(2);
 
@@ -19,17 +13,7 @@ function runJest(): Promise<void> {
 }
 
 async function runPlaywright(configPath: string, previewPort: number): Promise<void> {
-  await runCommand(
-    'expo',
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
-    {
-      cwd: DEV_DIRECTORY,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-
-  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(previewPort, LOOPBACK_HOST);
-  await once(server, 'listening');
+  const server = await startPreview(previewPort);
   try {
     await runCommand('playwright', ['test', '--config', configPath, ...runnerArguments]);
   } finally {
