@@ -1,6 +1,6 @@
 import type { ScheduledCard, ScheduledCardQuery, UserDatabase } from './userDatabase';
 
-const LAPSE_THRESHOLDS = [8, 4, 2, 1];
+const LAPSE_THRESHOLDS = [12, 8, 4, 2, 1];
 
 /**
  * Resolves to matches of `query` that include the `requiredCount` with the most lapses. A collection has few

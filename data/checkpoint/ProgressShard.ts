@@ -42,6 +42,7 @@ export class ProgressShard {
   private cardIds: readonly string[] | undefined;
   private rows: readonly string[] | undefined;
   private items: readonly ReviewItem[] | undefined;
+  private maxLapses: number | undefined;
 
   constructor(
     private readonly courseId: string,
@@ -75,6 +76,14 @@ export class ProgressShard {
 
   getLapses(index: number): number {
     return decodeLapses(this.columns[LAPSES_COLUMN].charCodeAt(index));
+  }
+
+  getMaxLapses(): number {
+    this.maxLapses ??= Math.max(
+      0,
+      ...[...new Set(this.columns[LAPSES_COLUMN])].map((cell) => decodeLapses(cell.charCodeAt(0))),
+    );
+    return this.maxLapses;
   }
 
   /** How many items have a due key below `encodedKey`, a result of `encodeDueKey`. */

@@ -139,6 +139,7 @@ export class ProgressTable implements TableLayout {
     // The offset differs among courses and shards, so that a sample does not favour each one's oldest card.
     let sampleOffset = getHashIndex(courseId, sampleStep);
     for (const shard of this.shards) {
+      if (minLapses > 0 && shard.getMaxLapses() < minLapses) continue;
       const startIndex = shard.countItemsBefore(FIRST_SCHEDULED_KEY) + Math.floor(sampleOffset);
       const endIndex = shard.countItemsBefore(endKey);
       sampleOffset = (sampleOffset + sampleStep / this.shardCount) % sampleStep;
