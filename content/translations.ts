@@ -22,6 +22,7 @@ const translationSchema = z.object({
   text: requiredCellSchema,
   gender: optionalCellSchema,
   reading: optionalCellSchema,
+  romanization: optionalCellSchema,
 });
 
 export type Translation = z.output<typeof translationSchema>;
@@ -48,6 +49,12 @@ export function appendGender({ text, gender }: Translation): string {
   return text.endsWith(')') ? `${text.slice(0, -1)}; ${label})` : `${text} (${label})`;
 }
 
+/** Gives "ねこ · neko". Omits a `reading` that repeats `text`. */
+function formatPhoneticReading({ text, reading, romanization }: Translation): string {
+  const isReadingRedundant = reading.replaceAll(' ', '') === removeHints(text);
+  return [isReadingRedundant ? '' : reading, romanization].filter(Boolean).join(' · ');
+}
+
 /** A kanji without context has several readings, so a Japanese word is synthesized from its kana. */
 function getJapaneseWordSpeech({ reading }: Translation): string {
   // A lone は is read as the particle "wa".
@@ -65,7 +72,7 @@ export function createTranslationCard(
     key: id,
     front: appendGender(target),
     back: getTranslation(directoryName, langFrom, id).text,
-    phoneticReading: target.reading === removeHints(target.text) ? '' : target.reading,
+    phoneticReading: formatPhoneticReading(target),
     speech: { text: removeNotation(isJapaneseWord ? getJapaneseWordSpeech(target) : target.text) },
   };
 }

@@ -128,10 +128,33 @@ describe('every card', () => {
     expect(findCards((card, { langFrom }) => !hasScriptOf(langFrom, card.back))).toEqual([]);
   });
 
-  test('has a reading if its front has Han, Hangul, Arabic or Devanagari characters', () => {
-    const pattern = /[\p{Script=Han}\p{Script=Hangul}\p{Script=Arabic}\p{Script=Devanagari}]/u;
+  test('in Arabic, Chinese, Hindi or Korean has a Latin reading', () => {
+    const languages = ['ar', 'hi', 'ko', 'zh'];
 
-    expect(findCards((card) => pattern.test(removeHints(card.front)) && !card.phoneticReading)).toEqual([]);
+    expect(
+      findCards(
+        ({ phoneticReading = '' }, { langTo }) =>
+          languages.includes(langTo) && !/\p{Script=Latin}/u.test(phoneticReading),
+      ),
+    ).toEqual([]);
+  });
+
+  test('in Japanese has a reading that ends in a Hepburn romanization', () => {
+    const pattern = /(^| · )[a-km-pr-uwyzāīūēō~' ,.?!-]+$/i;
+
+    expect(
+      findCards(({ phoneticReading = '' }, { langTo }) => langTo === 'ja' && !pattern.test(phoneticReading)),
+    ).toEqual([]);
+  });
+
+  test('with kanji has kana before its romanization', () => {
+    const hasKanji = ({ front }, { langTo }) => langTo === 'ja' && /\p{Script=Han}/u.test(removeHints(front));
+
+    expect(
+      findCards(
+        (card, manifest) => hasKanji(card, manifest) && !/^[ぁ-ヺー〜、。！ ]+ · /.test(card.phoneticReading),
+      ),
+    ).toEqual([]);
   });
 
   test('is spoken without hints, gaps and attachment marks', () => {
@@ -201,6 +224,16 @@ test('the lexicon has 1,500 entries, 300 of them with an image', () => {
 
 test('a noun without an article shows its gender, which is not spoken', () => {
   expect(findCard('beginner.en.pl', 'house')).toMatchObject({ front: 'dom (m)', speech: { text: 'dom' } });
+});
+
+test.each([
+  ['beginner.en.ja', 'hello', 'konnichiwa'],
+  ['beginner.en.ja', 'cat', 'ねこ · neko'],
+  ['travel.en.ja', 't15', 'Toire wa doko desu ka?'],
+  ['travel.en.ja', 't16', 'えいごを はなせますか。 · Eigo o hanasemasu ka?'],
+  ['beginner.en.zh', 'hello', 'nǐ hǎo'],
+])('in %s, card %s has the reading "%s"', (courseKey, cardKey, expectedReading) => {
+  expect(findCard(courseKey, cardKey).phoneticReading).toBe(expectedReading);
 });
 
 test('a Japanese word is spoken from its reading', () => {
