@@ -1,12 +1,20 @@
 import { expect, test } from '@playwright/test';
 
+import { openUserDatabase } from '@/data/openUserDatabase';
 import { DAY_MS } from '@/domain/localDate';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 import { importTestCourse } from '@/tests/support/catalog';
 import { createStudiedCourse } from '@/tests/support/createStudiedCourse';
 
 import { t } from './captureScreen';
-import { captureScrolledTo, captureWithTestId, captureWithText, suspendRequests } from './pageActions';
+import { injectFault } from './injectFault';
+import {
+  captureScrolledTo,
+  captureWithTestId,
+  captureWithText,
+  pressButton,
+  suspendRequests,
+} from './pageActions';
 
 /** Spreads `reviewCount` reviews over the five days before today. */
 function createReviewTimes(reviewCount) {
@@ -54,4 +62,25 @@ test('home with nothing due, offline', async ({ page, context }) => {
   await expect(page.getByText(t('sync.synced'))).toBeAttached();
   await context.setOffline(true);
   await captureWithText(page, 'sync.connectionErrors.offline', 'home-done-offline');
+});
+
+test('home with a full disk', async ({ page }) => {
+  const {
+    userId,
+    prepared: { device, courseId },
+  } = await openSignedInApp(page, {
+    prepare: async (user) => ({ ...user, courseId: await createStudiedCourse(user, { cardCount: 3 }) }),
+  });
+  await expect(page.getByText(t('sync.synced'))).toBeAttached();
+  const otherDatabase = await openUserDatabase({ ...device, userId });
+  await otherDatabase.addCard(courseId, { front: 'la cuchara', back: 'spoon' });
+  await otherDatabase.sync();
+
+  const removeFault = await injectFault(page, 'Cache.prototype.put', 'ENOSPC');
+  await page.getByTestId('sync-status').click();
+  await captureWithText(page, 'sync.storageErrors.storage_full.title', 'home-storage-error');
+
+  await removeFault();
+  await pressButton(page, 'common.retry');
+  await expect(page.getByText(t('sync.synced'))).toBeAttached();
 });

@@ -1,15 +1,18 @@
 import { expect, test } from '@playwright/test';
 
 import { openUserDatabase } from '@/data/openUserDatabase';
+import { toCourseMetadata } from '@/domain/catalog/catalogEntry';
 import { DAY_MS } from '@/domain/localDate';
+import { importCourseOnSale } from '@/tests/support/billing/accessFixtures';
 import { installFakeVoices } from '@/tests/support/browser/installFakeVoices';
 import { openSignedInApp } from '@/tests/support/browser/openApp';
 import { gradeCards, pressGrade, showAnswer } from '@/tests/support/browser/study';
+import { createStudiedCourse } from '@/tests/support/createStudiedCourse';
 import { addCourse, COURSE_FIELDS, createSchedule } from '@/tests/support/syncFixtures';
 
 import { captureScreen, t } from './captureScreen';
 import { injectFault } from './injectFault';
-import { captureScrolledTo, captureWithText, pressButton, pressRow } from './pageActions';
+import { captureScrolledTo, captureWithText, openTab, pressButton, pressRow } from './pageActions';
 
 const SPANISH_CARDS = [
   {
@@ -105,6 +108,38 @@ test('a deleted card, a full disk and an empty queue', async ({ page, context })
   await pressRow(page, 'study.menu.suspend');
   await expect(page.getByTestId('card-prompt')).toBeHidden();
   await captureScreen(page, 'study-empty');
+});
+
+test('the daily goal is reached', async ({ page }) => {
+  await openSignedInApp(page, {
+    profile: { dailyGoal: 10 },
+    prepare: (user) => createStudiedCourse(user, { cardCount: 10, reviewTimes: Array(10).fill(Date.now()) }),
+  });
+  await openTab(page, 'myCourses');
+  await pressButton(page, 'courseEditor.actions.import');
+  await page.getByLabel(t('import.source.pasteLabel')).fill('la marea\ttide\nla ola\twave');
+  await pressButton(page, 'common.continue');
+  await pressButton(page, 'import.preview.submit', { count: 2 });
+  await pressButton(page, 'import.result.study');
+  await captureWithText(page, 'study.empty.goalReached', 'study-goal-reached');
+});
+
+test('one of two courses locks during the session', async ({ page, context }) => {
+  const course = await importCourseOnSale({ title: 'Business English', cardCount: 3 });
+  await page.clock.install();
+  await installFakeVoices(page);
+  await openSignedInApp(page, {
+    prepare: async ({ database }) => {
+      await addCourse(database, 2, (index) => SPANISH_CARDS[index]);
+      await database.enrollInCourse(toCourseMetadata(course));
+    },
+  });
+  await expect(page.getByLabel(t('home.review.new'))).toContainText(/[4٤]/);
+  await pressButton(page, 'home.review.start');
+  await expect(page.getByTestId('card-prompt')).toBeVisible();
+  await context.setOffline(true);
+  await page.clock.fastForward(4 * DAY_MS);
+  await captureWithText(page, 'study.locked.message', 'study-course-locked');
 });
 
 test('the break', async ({ page }) => {

@@ -1,10 +1,17 @@
 import { expect, test } from '@playwright/test';
 
 import { DAY_MS } from '@/domain/localDate';
+import { PULL_PAGE_SIZE } from '@/domain/sync/contracts';
 import { ENDONYMS } from '@/locales/languageNames';
 import { openApp, openSignedInApp, signIn } from '@/tests/support/browser/openApp';
 import { server } from '@/tests/support/server';
-import { createTestEmail, TEST_PASSWORD } from '@/tests/support/testDevice';
+import { addCourse } from '@/tests/support/syncFixtures';
+import {
+  createOnboardedUser,
+  createTestDevice,
+  createTestEmail,
+  TEST_PASSWORD,
+} from '@/tests/support/testDevice';
 
 import { captureScreen, t } from './captureScreen';
 import { captureWhenVisible, captureWithText, pressButton, suspendRequests } from './pageActions';
@@ -76,5 +83,20 @@ test('registration and onboarding', async ({ page, context }) => {
   await captureScreen(page, 'onboarding-daily-goal');
   await pressButton(page, 'onboarding.finish');
 
+  await expect(page.getByTestId('home-screen')).toBeVisible();
+});
+
+test('the restore progress on a new device', async ({ page }) => {
+  const { email } = await createOnboardedUser(createTestDevice(), {
+    prepare: ({ database }) => addCourse(database, 1.5 * PULL_PAGE_SIZE),
+  });
+  const settleRequests = await suspendRequests(page, '**/pullChanges');
+  // The latest route takes precedence, so only the first page is delivered.
+  await page.route('**/pullChanges', (route) => route.continue(), { times: 1 });
+  await openApp(page);
+  await signIn(page, email);
+  await captureWithText(page, 'sync.restoring', 'restore-progress');
+
+  await settleRequests('continue');
   await expect(page.getByTestId('home-screen')).toBeVisible();
 });
