@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { StepTransitionGuard } from '@/components/StepTransitionGuard';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 
 import { PreviewStep } from './PreviewStep';
@@ -29,15 +30,29 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
 
   if (result) {
     return (
-      <ResultStep
-        result={result}
-        onStudy={() => navigation.replace('Study', { courseId: result.courseId })}
-        onDone={navigation.goBack}
-      />
+      <StepTransitionGuard step="result">
+        <ResultStep
+          result={result}
+          onStudy={() => navigation.replace('Study', { courseId: result.courseId })}
+          onDone={navigation.goBack}
+        />
+      </StepTransitionGuard>
     );
   }
-  if (source)
-    return <PreviewStep importState={importState} source={source} courseId={route.params?.courseId} />;
-  if (isWorking) return <ProgressStep importState={importState} />;
-  return <SourceStep importState={importState} pastedText={pastedText} onChangePastedText={setPastedText} />;
+  if (source) {
+    return (
+      <StepTransitionGuard step={isWorking ? 'progress' : 'preview'}>
+        <PreviewStep importState={importState} source={source} courseId={route.params?.courseId} />
+      </StepTransitionGuard>
+    );
+  }
+  return (
+    <StepTransitionGuard step={isWorking ? 'progress' : 'source'}>
+      {isWorking ? (
+        <ProgressStep importState={importState} />
+      ) : (
+        <SourceStep importState={importState} pastedText={pastedText} onChangePastedText={setPastedText} />
+      )}
+    </StepTransitionGuard>
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StepTransitionGuard } from '@/components/StepTransitionGuard';
 import { AnimatedView } from '@/components/ui/AnimatedView';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -35,29 +36,31 @@ export function OnboardingScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={progressText}
-      onLeadingPress={stepIndex > 0 ? showPreviousStep : confirmSignOut}
-      isScrollable={false}
-      header={
-        <ProgressBar progress={(stepIndex + 1) / stepCount} height={4} accessibilityLabel={progressText} />
-      }
-      footer={
-        stepIndex === stepCount - 1 ? (
-          <Button label={t('onboarding.finish')} isLoading={isSaving} onPress={saveAnswers} />
-        ) : (
-          <Button
-            label={t('common.continue')}
-            isDisabled={answers[step] === undefined}
-            onPress={() => setStepIndex(stepIndex + 1)}
-          />
-        )
-      }
-    >
-      <AnimatedView key={step} animation="fadeIn" style={styles.step}>
-        <OnboardingQuestion step={step} answers={answers} onChange={updateAnswers} />
-      </AnimatedView>
-    </Screen>
+    <StepTransitionGuard step={step}>
+      <Screen
+        title={progressText}
+        onLeadingPress={stepIndex > 0 ? showPreviousStep : confirmSignOut}
+        isScrollable={false}
+        header={
+          <ProgressBar progress={(stepIndex + 1) / stepCount} height={4} accessibilityLabel={progressText} />
+        }
+        footer={
+          stepIndex === stepCount - 1 ? (
+            <Button label={t('onboarding.finish')} isLoading={isSaving} onPress={saveAnswers} />
+          ) : (
+            <Button
+              label={t('common.continue')}
+              isDisabled={answers[step] === undefined}
+              onPress={() => setStepIndex(stepIndex + 1)}
+            />
+          )
+        }
+      >
+        <AnimatedView key={step} animation="fadeIn" style={styles.step}>
+          <OnboardingQuestion step={step} answers={answers} onChange={updateAnswers} />
+        </AnimatedView>
+      </Screen>
+    </StepTransitionGuard>
   );
 }
 

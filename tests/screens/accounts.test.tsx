@@ -7,6 +7,7 @@ import { createTestPhoneNumber, getOtherCode, readLatestCode } from '@/tests/sup
 import { enterText, pressButton } from '@/tests/support/app/controls';
 import {
   advanceTime,
+  finishStepTransition,
   launchApp,
   launchSignedInApp,
   restartApp,
@@ -30,6 +31,7 @@ const DELETION_NOTICE = 'Your account has been deleted.';
 
 async function requestEmailCode(email) {
   await pressButton('I already have an account');
+  await finishStepTransition();
   await enterText('Email', email);
   await pressButton('A code by email');
   await pressButton('Send code');
@@ -65,6 +67,7 @@ describe('sign-in by code', () => {
     const phoneNumber = createTestPhoneNumber();
     await launchApp();
     await pressButton('Create account');
+    await finishStepTransition();
     await pressButton('Your phone number');
     await pressButton('Send code');
     await screen.findByText('Enter a mobile number with its country code');
@@ -111,6 +114,7 @@ describe('passkeys', () => {
     const device = await launchApp();
     device.passkeys.nextErrorCode = 'passkey_cancelled';
     await pressButton('I already have an account');
+    await finishStepTransition();
     await pressButton('A passkey');
     await screen.findByRole('button', { name: 'Use a passkey', disabled: false });
     expect(screen.queryAllByRole('alert').length).toBe(0);

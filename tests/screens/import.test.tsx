@@ -3,13 +3,23 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { COLLECTION_CREATED_AT, createAnkiPackage } from '@/dev/fixtures/ankiPackage';
 import { DAY_MS } from '@/domain/localDate';
 import { enterText, openTab, pressButton, pressControl } from '@/tests/support/app/controls';
-import { launchSignedInApp, restartApp, setOnline } from '@/tests/support/app/launchApp';
+import {
+  finishStepTransition,
+  launchSignedInApp,
+  restartApp,
+  setOnline,
+} from '@/tests/support/app/launchApp';
 import { COURSE_FIELDS } from '@/tests/support/syncFixtures';
 
 async function openImportScreen(options = {}) {
   const app = await launchSignedInApp(options);
   await pressButton(/Import your cards/);
   return app;
+}
+
+async function waitForStep(buttonName) {
+  await screen.findByRole('button', { name: buttonName });
+  await finishStepTransition();
 }
 
 test('an Anki deck imported offline keeps its due cards across a restart', async () => {
@@ -27,6 +37,7 @@ test('an Anki deck imported offline keeps its due cards across a restart', async
   await pressButton('Choose a file');
   expect(await screen.findByText('3 cards keep their Anki schedule')).toBeOnTheScreen();
   expect(screen.getByText('Needs a picture or audio')).toBeOnTheScreen();
+  await finishStepTransition();
   await pressButton('Import 3 cards');
   expect(await screen.findByText('3 cards added')).toBeOnTheScreen();
   await restartApp(device);
@@ -40,13 +51,25 @@ test('pasted text is studied with the columns that the user chose', async () => 
 
   await enterText('Or paste a list', 'tide\tla marea\nwave\tla ola');
   await pressButton('Continue');
+  await waitForStep('Import 2 cards');
   await pressButton(/^Column 2/);
   await pressControl('radio', 'Front');
   await pressButton('Import 2 cards');
+  await waitForStep('Study now');
   await pressButton('Study now');
 
   expect(await screen.findByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
   expect(screen.getByText('la marea')).toBeOnTheScreen();
+});
+
+test('a double tap on Continue stops at the preview', async () => {
+  await openImportScreen();
+  await enterText('Or paste a list', 'la marea\ttide\nla ola\twave');
+
+  await pressButton('Continue');
+  await pressButton('Import 2 cards');
+
+  expect(screen.getByRole('button', { name: 'Import 2 cards' })).toBeEnabled();
 });
 
 test('a refused file says how to save it and keeps the pasted text', async () => {
@@ -75,6 +98,7 @@ test('a course exported as CSV adds nothing when it is imported back', async () 
   device.documentPicker.queueFile('Kitchen.csv', device.sharing.sharedFiles[0].text);
   await pressButton('Import cards');
   await pressButton('Choose a file');
+  await waitForStep(/· New set$/);
   await pressButton(/· New set$/);
   await pressControl('radio', /^Kitchen/);
 

@@ -8,6 +8,7 @@ import { createAccessCodes } from '@/functions/src/accessCodes/manageAccessCodes
 import { enterText, pressButton, pressControl } from '@/tests/support/app/controls';
 import {
   advanceTime,
+  finishStepTransition,
   launchApp,
   launchSignedInApp,
   restartApp,
@@ -63,6 +64,13 @@ async function launchAndRedeemCode(code) {
 async function createCode(terms = {}) {
   return (await createAccessCodes(server, { grantsKind: 'code', days: 30, maxUses: 1, ...terms }, 1))[0];
 }
+
+test('Home offers the paywall when every course is locked', async () => {
+  await launchSignedInApp({ prepare: prepareFreeUser(course) });
+  await pressButton('Unlock course');
+
+  expect(await screen.findByRole('radio', { name: /This course only/ })).toBeOnTheScreen();
+});
 
 describe('purchases', () => {
   test('acceptance check 9: after the intro a premium course opens the paywall, and buying it is permanent', async () => {
@@ -268,6 +276,7 @@ test.each(['Terms of use', 'Privacy policy'])(
   async (title) => {
     const { settings } = await launchApp();
     await pressButton('Create account');
+    await finishStepTransition();
     await pressButton(title);
 
     const document = await screen.findByTestId('legal-document-screen');

@@ -1,15 +1,26 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openUserDatabase } from '@/data/openUserDatabase';
 import { DAY_MS } from '@/domain/localDate';
+import { PULL_PAGE_SIZE } from '@/domain/sync/contracts';
 import { AuthError } from '@/services/auth';
 import { enterText, pressButton, pressControl } from '@/tests/support/app/controls';
-import { launchApp, launchSignedInApp, runFirstSync, setOnline } from '@/tests/support/app/launchApp';
+import {
+  finishStepTransition,
+  launchApp,
+  launchSignedInApp,
+  runFirstSync,
+  setOnline,
+  terminateApp,
+} from '@/tests/support/app/launchApp';
 import { readServerDocument, readServerDocuments } from '@/tests/support/app/serverData';
 import { server } from '@/tests/support/server';
+import { addCourse, gradeCard, readUserData } from '@/tests/support/syncFixtures';
 import {
   createOnboardedUser,
   createTestDevice,
   createTestEmail,
+  syncOrThrow,
   TEST_PASSWORD,
 } from '@/tests/support/testDevice';
 
@@ -21,6 +32,7 @@ async function createAuthUser() {
 
 async function submitCredentials(entryLabel, submitLabel, email, password = TEST_PASSWORD) {
   await pressButton(entryLabel);
+  await finishStepTransition();
   await enterText('Email', email);
   await enterText('Password', password);
   await pressButton(submitLabel);
@@ -40,12 +52,15 @@ test('acceptance check 1: a new account completes onboarding, sees the empty Hom
   await enterText('Search languages', 'polski');
   await pressControl('radio', 'Polish');
   await pressButton('Continue');
+  await finishStepTransition();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   await enterText('Search languages', 'thai');
   await pressControl('radio', 'Thai');
   await pressButton('Continue');
+  await finishStepTransition();
   await pressControl('radio', /^Intermediate/);
   await pressButton('Continue');
+  await finishStepTransition();
   await pressButton('Increase: New cards a day');
   await pressButton('Start learning');
 
@@ -61,6 +76,24 @@ test('acceptance check 1: a new account completes onboarding, sees the empty Hom
   expect(await readServerDocuments(`users/${uid}/entitlements`)).toMatchObject([
     { kind: 'intro', state: 'active', endsAt: user.introEndsAt },
   ]);
+});
+
+test('a double tap on Continue or Back moves onboarding by one step', async () => {
+  const device = await launchApp();
+  await submitRegistration(createTestEmail());
+  await runFirstSync(device);
+  await pressButton('Continue');
+  await finishStepTransition();
+  await pressControl('radio', 'Spanish');
+
+  await pressButton('Continue');
+  await pressButton('Continue');
+  expect(screen.getByText('Step 3 of 4')).toBeVisible();
+
+  await finishStepTransition();
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(screen.getByText('Step 2 of 4')).toBeVisible();
 });
 
 test('an invalid address and a short password are explained beside their fields', async () => {
@@ -120,8 +153,10 @@ test('a password reset is requested for the typed address', async () => {
   const device = await launchApp();
   const sendPasswordReset = jest.spyOn(device.auth, 'sendPasswordReset');
   await pressButton('I already have an account');
+  await finishStepTransition();
   await enterText('Email', email);
   await pressButton('Forgot your password?');
+  await finishStepTransition();
   await pressButton('Send reset link');
 
   await screen.findByText(/the link is on its way/);
@@ -154,4 +189,39 @@ test('a new device that starts offline restores the account once it is online', 
 
   await setOnline(device, true);
   expect(await screen.findByText('Learning: Spanish')).toBeVisible();
+});
+
+test('a new device shows the restore progress and ends with all the data', async () => {
+  const {
+    email,
+    userId,
+    prepared: expectedData,
+  } = await createOnboardedUser(createTestDevice(), {
+    prepare: async ({ database }) => {
+      const { cards } = await addCourse(database, 1.25 * PULL_PAGE_SIZE);
+      await gradeCard(database, cards[0], 4);
+      await syncOrThrow(database);
+      return readUserData(database);
+    },
+  });
+  const device = createTestDevice();
+  await device.auth.signInWithPassword(email, TEST_PASSWORD);
+  const { pullChanges } = device.syncBackend;
+  let resumePull;
+  const pullResumed = new Promise((resolve) => (resumePull = resolve));
+  jest
+    .spyOn(device.syncBackend, 'pullChanges')
+    .mockImplementationOnce(pullChanges)
+    .mockImplementationOnce((...pullArguments) => pullResumed.then(() => pullChanges(...pullArguments)));
+
+  await launchApp(device);
+  await runFirstSync(device);
+  expect(await screen.findByRole('progressbar', { name: 'Restoring your progress…' })).toBeVisible();
+  expect(screen.getByText('80%')).toBeVisible();
+
+  resumePull();
+  await screen.findByText('Everything is synced');
+  await terminateApp();
+  const restoredDatabase = await openUserDatabase({ ...device, userId });
+  expect(await readUserData(restoredDatabase)).toEqual(expectedData);
 });

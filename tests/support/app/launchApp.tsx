@@ -2,12 +2,14 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '@/app/App';
+import { STEP_TRANSITION_MS } from '@/components/StepTransitionGuard';
 import { getMiddayTimeZone } from '@/tests/support/getMiddayTimeZone';
 import { createOnboardedUser, createTestDevice } from '@/tests/support/testDevice';
 
 import { attachDevice, waitForRequests } from './requests';
 
 const appStateListeners = new Set();
+let launchedDevice = null;
 
 AppState.addEventListener = (_eventType, listener) => {
   appStateListeners.add(listener);
@@ -15,6 +17,7 @@ AppState.addEventListener = (_eventType, listener) => {
 };
 
 export async function launchApp(device = createTestDevice()) {
+  launchedDevice = device;
   attachDevice(device);
   await renderAsync(<App services={device} />);
   await waitForRequests();
@@ -50,6 +53,11 @@ export async function setOnline(device, isOnline) {
 /** Moves the device's clock and fires its timers, such as the debounced sync. */
 export async function advanceTime(device, elapsedMs) {
   await act(async () => device.clock.advanceTime(elapsedMs));
+}
+
+/** Ends the interval after a step change in which StepTransitionGuard ignores touches. */
+export function finishStepTransition() {
+  return advanceTime(launchedDevice, STEP_TRANSITION_MS);
 }
 
 export async function setAppState(status) {
