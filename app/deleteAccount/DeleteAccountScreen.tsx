@@ -11,7 +11,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useI18n } from '@/contexts/I18nContext';
 import { useAppStores } from '@/contexts/StoresContext';
 import { foldText } from '@/domain/foldText';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSignInAction } from '@/hooks/useSignInAction';
 import { useUserData } from '@/hooks/useUserData';
@@ -21,7 +20,6 @@ import { SubscriptionWarning } from './SubscriptionWarning';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useI18n();
-  const isLargeText = useIsLargeText();
   const { accountDeletionStore } = useAppStores();
   const userId = useUserData((state) => state.userId);
   const isOnline = useIsOnline();
@@ -41,8 +39,19 @@ export function DeleteAccountScreen(): ReactElement {
     });
   }
 
-  const confirmationForm = (
-    <>
+  return (
+    <Screen title={t('deleteAccount.title')}>
+      {!isOnline && <OfflineBanner message={t('deleteAccount.offline')} />}
+      <DeletionSummary />
+      <SubscriptionWarning />
+      <Checkbox
+        label={t('deleteAccount.publishedCourses.label')}
+        description={t('deleteAccount.publishedCourses.description')}
+        isChecked={removesPublishedCourses}
+        onChange={setRemovesPublishedCourses}
+        isDisabled={isRunning}
+      />
+      {/* Not a fixed footer, so that a small screen shows the warnings above before the confirmation. */}
       {isOnline && error && <Banner tone="danger" message={t('deleteAccount.failed')} />}
       <TextField
         testID="deletion-confirmation-input"
@@ -63,23 +72,6 @@ export function DeleteAccountScreen(): ReactElement {
         isDisabled={!isConfirmed || !isOnline}
         onPress={deleteAccount}
       />
-    </>
-  );
-
-  // With large text the form is taller than the space above the keyboard, so it scrolls with the rest.
-  return (
-    <Screen title={t('deleteAccount.title')} footer={!isLargeText && confirmationForm}>
-      {!isOnline && <OfflineBanner message={t('deleteAccount.offline')} />}
-      <DeletionSummary />
-      <SubscriptionWarning />
-      <Checkbox
-        label={t('deleteAccount.publishedCourses.label')}
-        description={t('deleteAccount.publishedCourses.description')}
-        isChecked={removesPublishedCourses}
-        onChange={setRemovesPublishedCourses}
-        isDisabled={isRunning}
-      />
-      {isLargeText && confirmationForm}
       <ReauthenticationSheet
         reason={needsReauthentication ? 'reauthentication_required' : null}
         onClose={() => setNeedsReauthentication(false)}

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { useDiscardGuard } from '@/app/ai/useDiscardGuard';
@@ -27,6 +28,7 @@ export function ConversationSetupScreen({ navigation }: ScreenProps<'Conversatio
   const { t } = useI18n();
   const profile = useProfile();
   const isOnline = useIsOnline();
+  const scrollRef = useRef<ScrollView>(null);
   const [lang, setLang] = useState(profile.targetLang);
   const [level, setLevel] = useState(profile.level);
   const [scenarioId, setScenarioId] = useState<ScenarioId | null>(DEFAULT_SCENARIO_ID);
@@ -50,6 +52,7 @@ export function ConversationSetupScreen({ navigation }: ScreenProps<'Conversatio
     <Screen
       testID="conversation-setup-screen"
       title={t('ai.conversation.title')}
+      scrollRef={scrollRef}
       footer={
         <>
           {scenarioId === null && (
@@ -59,6 +62,8 @@ export function ConversationSetupScreen({ navigation }: ScreenProps<'Conversatio
               label={t('ai.conversation.ownScenarioLabel')}
               placeholder={t('ai.conversation.ownScenarioPlaceholder')}
               errorMessages={{ too_long: t('courseEditor.tooLong', { limit: MAX_SCENARIO_LENGTH }) }}
+              // The field would otherwise cover the selected tile, which is the last.
+              onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
               autoFocus
               returnKeyType="go"
               onSubmitEditing={startConversation}
