@@ -28,7 +28,7 @@ test.each([
 
 test('concurrent requests at 9 of 10 admit exactly one', async () => {
   const ai = createAiServer();
-  await ai.setUsage({ count: 9 });
+  await ai.setUsage({ count: 9, resetsAt: NOON + DAY_MS / 2 });
   // The emulator resolves lock contention slowly, so these requests have no deadline.
   const timeoutSpy = jest
     .spyOn(AbortSignal, 'timeout')
