@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { StepTransitionGuard } from '@/components/StepTransitionGuard';
 import { getActiveBacklogPlan } from '@/data/backlogQueries';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useUserData } from '@/hooks/useUserData';
@@ -14,14 +15,13 @@ export function BacklogPlanScreen({ navigation }: ScreenProps<'BacklogPlan'>): R
   const closeChoice = activePlan ? (): void => setIsChoosing(false) : navigation.goBack;
   useHardwareBack(closeChoice, isChoosing);
 
-  if (activePlan && !isChoosing) {
-    return (
-      <ActivePlanPage
-        plan={activePlan}
-        onChangePlan={() => setIsChoosing(true)}
-        onEnded={navigation.goBack}
-      />
-    );
-  }
-  return <PlanChoicePage activePlan={activePlan} onSaved={navigation.goBack} onCancel={closeChoice} />;
+  return (
+    <StepTransitionGuard step={isChoosing ? 'choice' : 'plan'}>
+      {activePlan && !isChoosing ? (
+        <ActivePlanPage plan={activePlan} onChangePlan={() => setIsChoosing(true)} onEnded={navigation.goBack} />
+      ) : (
+        <PlanChoicePage activePlan={activePlan} onSaved={navigation.goBack} onCancel={closeChoice} />
+      )}
+    </StepTransitionGuard>
+  );
 }

@@ -6,6 +6,7 @@ import { toUtcDate } from '@/domain/timeOfDay';
 import { dispatchEvent, pressButton, pressControl, waitForTextContent } from '@/tests/support/app/controls';
 import {
   advanceTime,
+  finishStepTransition,
   launchApp,
   launchSignedInApp,
   setAppState,
@@ -194,9 +195,22 @@ describe('a backlog plan', () => {
 
   test('is shown again after Back from the choice of pace', async () => {
     await startPlan();
-    for (const name of ['View plan', 'Change the pace', 'Back']) await pressButton(name);
+    await pressButton('View plan');
+ await pressButton('Change the pace');
+ await finishStepTransition();
+ await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'End the plan' })).toBeVisible();
+  });
+
+  test('is not saved by the second tap of a double tap on "Change the pace"', async () => {
+    await startPlan();
+    await pressButton('View plan');
+
+    await pressButton('Change the pace');
+    await pressButton('Save the plan');
+
+    expect(screen.getByRole('button', { name: 'Save the plan' })).toBeVisible();
   });
 
   test('that is finished early offers to bring back new cards', async () => {
@@ -215,6 +229,7 @@ describe('a backlog plan', () => {
 
     await pressButton('View plan');
     await pressButton('Change the pace');
+await finishStepTransition();
     await pressButton('Save the plan');
     await waitForTextContent('backlog-progress', /day 5 of 7.*Caught up by Mar 8/);
   });
