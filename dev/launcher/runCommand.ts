@@ -23,6 +23,10 @@ export async function runCommand(
     ...options,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.env },
   });
+  // Ctrl-C reaches the child through the terminal, but SIGTERM is sent to this process alone.
+  const terminateChild = (): boolean => childProcess.kill();
+  process.once('SIGTERM', terminateChild);
   const [exitCode, signal] = await once(childProcess, 'exit');
+  process.off('SIGTERM', terminateChild);
   if (exitCode !== 0) throw new Error(`${command} exited with ${signal ?? `code ${exitCode}`}`);
 }
