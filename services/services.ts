@@ -22,27 +22,27 @@ import type { TimeDialog } from './timeDialog';
 import type { UserDocuments } from './userDocuments';
 
 export interface DeviceServices {
+  readonly audioPlayer: AudioPlayer;
   readonly clock: Clock;
   readonly createUuid: () => string;
+  readonly documentPicker: DocumentPicker;
   readonly fileStorage: FileStorage;
   readonly keyValueStorage: KeyValueStorage;
   readonly layoutDirection: LayoutDirection;
   readonly network: Network;
-  readonly timeDialog: TimeDialog;
   readonly notifications: Notifications;
   readonly passkeys: Passkeys;
   readonly recorder: Recorder;
-  readonly audioPlayer: AudioPlayer;
-  readonly textToSpeech: TextToSpeech;
-  readonly documentPicker: DocumentPicker;
   readonly sharing: Sharing;
   readonly sqlite: Sqlite;
+  readonly textToSpeech: TextToSpeech;
+  readonly timeDialog: TimeDialog;
 }
 
 export interface RemoteServices {
+  readonly aiHistory: AiHistory;
   readonly auth: Auth;
   readonly backend: Backend;
-  readonly aiHistory: AiHistory;
   readonly catalog: Catalog;
   readonly syncBackend: SyncBackend;
   readonly userDocuments: UserDocuments;

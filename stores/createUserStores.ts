@@ -10,14 +10,14 @@ import { createUserDataStore, type UserDataStore } from './userDataStore';
 import type { UserStoreDependencies } from './userStoreDependencies';
 
 export interface UserStores {
-  readonly database: UserDatabase;
-  readonly userDataStore: UserDataStore;
-  readonly remindersStore: RemindersStore;
   readonly aiStores: AiStores;
   readonly billingStore: BillingStore;
+  readonly database: UserDatabase;
   readonly downloadsStore: DownloadsStore;
   readonly draftStore: DraftStore;
   readonly playbackStore: PlaybackStore;
+  readonly remindersStore: RemindersStore;
+  readonly userDataStore: UserDataStore;
 }
 
 export function createUserStores(baseDependencies: Omit<UserStoreDependencies, 'userDataStore'>): UserStores {
@@ -25,13 +25,13 @@ export function createUserStores(baseDependencies: Omit<UserStoreDependencies, '
   const userDataStore = createUserDataStore(database, services.clock, disposeSignal);
   const dependencies = { ...baseDependencies, userDataStore };
   return {
-    database,
-    userDataStore,
-    remindersStore: createRemindersStore(dependencies),
     aiStores: createAiStores(dependencies),
     billingStore: createBillingStore(dependencies),
+    database,
     downloadsStore: createDownloadsStore(dependencies),
     draftStore: createDraftStore(dependencies),
     playbackStore: createPlaybackStore(dependencies),
+    remindersStore: createRemindersStore(dependencies),
+    userDataStore,
   };
 }

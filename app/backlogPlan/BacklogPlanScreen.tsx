@@ -18,7 +18,11 @@ export function BacklogPlanScreen({ navigation }: ScreenProps<'BacklogPlan'>): R
   return (
     <StepTransitionGuard step={isChoosing ? 'choice' : 'plan'}>
       {activePlan && !isChoosing ? (
-        <ActivePlanPage plan={activePlan} onChangePlan={() => setIsChoosing(true)} onEnded={navigation.goBack} />
+        <ActivePlanPage
+          plan={activePlan}
+          onChangePlan={() => setIsChoosing(true)}
+          onEnded={navigation.goBack}
+        />
       ) : (
         <PlanChoicePage activePlan={activePlan} onSaved={navigation.goBack} onCancel={closeChoice} />
       )}

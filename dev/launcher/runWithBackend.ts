@@ -30,20 +30,22 @@ export async function runWithBackend(options: BackendOptions, task: () => Promis
   const termination = waitForTerminationSignal();
   mkdirSync(path.dirname(options.logPath), { recursive: true });
 
-  const stopFunctions: (() => Promise<void>)[] = [];
+  const cleanupCallbacks: (() => Promise<void>)[] = [];
   try {
     const functionsBuild = await buildDevFunctions();
-    stopFunctions.push(() => functionsBuild.dispose());
+    cleanupCallbacks.push(() => functionsBuild.dispose());
     if (options.watchesFunctions) await functionsBuild.watch();
-    stopFunctions.push(await startMessageServers(options.messageServers));
+    cleanupCallbacks.push(await startMessageServers(options.messageServers));
 
     console.log(`Starting the emulators (log: ${path.relative(process.cwd(), options.logPath)})`);
-    stopFunctions.push(await startEmulators({ ...options, logStream: createWriteStream(options.logPath) }));
+    cleanupCallbacks.push(
+      await startEmulators({ ...options, logStream: createWriteStream(options.logPath) }),
+    );
     exportEmulatorEnvironment(options.ports);
 
     await Promise.race([task(), termination.then(() => Promise.reject(new Error('Interrupted')))]);
   } finally {
-    for (const stopService of stopFunctions.reverse()) await stopService();
+    for (const runCleanup of cleanupCallbacks.reverse()) await runCleanup();
   }
 }
 

@@ -29,8 +29,8 @@ setGlobalOptions({
   ],
 });
 
-// Secrets exist only at run time, not while the CLI loads this file to deploy it. The getters defer each
-// setting to its first use, so a missing one fails only the functions that need it, with its name.
+// Secrets exist only at run time, not while the CLI loads this file to deploy it. Each dependency reads
+// its settings on first use, so a missing one fails only the functions that need it, with its name.
 module.exports = createFunctions({
   ...createServerDependencies(initializeApp()),
   ...createConfiguredModels(process.env),

@@ -19,20 +19,20 @@ import { systemClock } from './systemClock';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    audioPlayer: expoAudioPlayer,
     clock: systemClock,
     createUuid: randomUUID,
+    documentPicker: deviceDocumentPicker,
     fileStorage: expoFileStorage,
     keyValueStorage: AsyncStorage,
     layoutDirection: nativeLayoutDirection,
     network: netInfoNetwork,
-    timeDialog: androidTimeDialog,
     notifications: expoNotifications,
     passkeys: devicePasskeys,
     recorder: expoRecorder,
-    audioPlayer: expoAudioPlayer,
-    textToSpeech: expoTextToSpeech,
-    documentPicker: deviceDocumentPicker,
     sharing: deviceSharing,
     sqlite: deviceSqlite,
+    textToSpeech: expoTextToSpeech,
+    timeDialog: androidTimeDialog,
   };
 }

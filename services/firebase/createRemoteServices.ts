@@ -10,9 +10,9 @@ import { createFirebaseUserDocuments } from './firebaseUserDocuments';
 
 export function createRemoteServices(client: FirebaseClient): RemoteServices {
   return {
+    aiHistory: createFirebaseAiHistory(client),
     auth: createFirebaseAuth(client),
     backend: createFirebaseBackend(client),
-    aiHistory: createFirebaseAiHistory(client),
     catalog: createFirebaseCatalog(client),
     syncBackend: createFirebaseSyncBackend(client),
     userDocuments: createFirebaseUserDocuments(client),

@@ -196,9 +196,9 @@ describe('a backlog plan', () => {
   test('is shown again after Back from the choice of pace', async () => {
     await startPlan();
     await pressButton('View plan');
- await pressButton('Change the pace');
- await finishStepTransition();
- await pressButton('Back');
+    await pressButton('Change the pace');
+    await finishStepTransition();
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'End the plan' })).toBeVisible();
   });
@@ -229,7 +229,7 @@ describe('a backlog plan', () => {
 
     await pressButton('View plan');
     await pressButton('Change the pace');
-await finishStepTransition();
+    await finishStepTransition();
     await pressButton('Save the plan');
     await waitForTextContent('backlog-progress', /day 5 of 7.*Caught up by Mar 8/);
   });
