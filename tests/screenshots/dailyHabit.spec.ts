@@ -118,7 +118,8 @@ test('statistics', async ({ page }) => {
   await captureScreen(page, 'statistics-previous-month');
   await page.getByRole('slider', { name: t('statistics.reviews'), exact: true }).click();
   await captureScrolledTo(page, 'statistics.sections.activity', 'statistics-activity');
-  await captureScrolledTo(page, 'statistics.retention.title', 'statistics-cards');
+  await page.getByTestId('retention-card').evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, 'statistics-cards');
   await captureScrolledTo(page, 'statistics.hardest.title', 'statistics-hardest');
 });
 
