@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_THEME.colors.surfaceRaised,
     boxShadow: DARK_THEME.shadows.medium,
   },
-  content: { direction: 'ltr', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   section: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });
