@@ -108,7 +108,7 @@ test.each([
 );
 
 describe('reauthentication by code', () => {
-  async function reauthenticate(user, address) {
+  async function reauthenticateUser(user, address) {
     const code = await accounts.requestCode({ channel: 'email', address });
     return accounts.callFunction('reauthenticateWithCode', { channel: 'email', code }, user);
   }
@@ -116,7 +116,7 @@ describe('reauthentication by code', () => {
   test('verifies the address and keeps the password', async () => {
     const user = await registerWithPassword();
 
-    expect(getTokenUserId(await reauthenticate(user, user.email))).toBe(user.userId);
+    expect(getTokenUserId(await reauthenticateUser(user, user.email))).toBe(user.userId);
     expect((await server.auth.getUser(user.userId)).emailVerified).toBe(true);
     await expect(signInWithPassword(user.email)).resolves.toBeUndefined();
   });
@@ -124,6 +124,6 @@ describe('reauthentication by code', () => {
   test("refuses another account's code", async () => {
     const [user, otherUser] = await Promise.all([createVerifiedUser(), createVerifiedUser()]);
 
-    expect(await reauthenticate(user, otherUser.email)).toEqual({ status: 'expired_code' });
+    expect(await reauthenticateUser(user, otherUser.email)).toEqual({ status: 'expired_code' });
   });
 });
